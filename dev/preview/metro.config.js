@@ -1,0 +1,10 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+config.watchFolders = [path.resolve(__dirname, '../..')];
+config.resolver.blockList.push(/\/server\/\.venv\//, /\/dev\/\.data\//);
+
+module.exports = config;

@@ -1,0 +1,116 @@
+"""Redeems an OpenID Connect authorization code and validates the ID token."""
+
+import asyncio
+from dataclasses import dataclass
+from typing import Any
+
+import httpx2
+import jwt
+from authlib.integrations.base_client import OAuthError
+from authlib.integrations.starlette_client import OAuth
+from authlib.oidc.core import CodeIDToken
+from joserfc.errors import JoseError
+
+from shopbell.auth.schemas import SessionCreate
+from shopbell.config import Settings
+from shopbell.errors import ServiceUnavailableError, UnauthorizedError
+from shopbell.schemas import clean_text
+
+SIGNATURE_ALGORITHMS = ["RS256", "RS384", "RS512", "PS256", "ES256", "ES384", "EdDSA"]
+CLOCK_SKEW_SECONDS = 60
+REQUEST_TIMEOUT_SECONDS = 10
+MAX_DISPLAY_NAME_LENGTH = 100
+
+
+@dataclass(frozen=True)
+class Identity:
+    issuer: str
+    subject: str
+    email: str
+    is_email_verified: bool
+    display_name: str
+    avatar_url: str | None
+
+
+class IdentityProviderClient:
+    def __init__(self, settings: Settings) -> None:
+        secret = settings.oidc_client_secret
+        self._settings = settings
+        self._jwks_client: jwt.PyJWKClient | None = None
+        self._oauth_client = OAuth().register(
+            "identity_provider",
+            client_id=settings.oidc_client_id,
+            client_secret=secret.get_secret_value() if secret else None,
+            server_metadata_url=(
+                f"{settings.oidc_issuer.rstrip('/')}/.well-known/openid-configuration"
+            ),
+            client_kwargs={"timeout": REQUEST_TIMEOUT_SECONDS},
+        )
+
+    async def redeem_code(self, form: SessionCreate) -> Identity:
+        try:
+            tokens = await self._oauth_client.fetch_access_token(
+                code=form.code, code_verifier=form.code_verifier, redirect_uri=form.redirect_uri
+            )
+            claims = await self._validate_id_token(tokens.get("id_token", ""), nonce=form.nonce)
+            if "email" not in claims:
+                claims = await self._fetch_user_info(tokens, subject=claims["sub"]) | claims
+        except (httpx2.HTTPError, jwt.PyJWKClientConnectionError) as error:
+            raise ServiceUnavailableError(
+                "identity_provider_unavailable",
+                f"oidc_issuer={self._settings.oidc_issuer} is unavailable",
+            ) from error
+        except (OAuthError, JoseError, jwt.PyJWTError) as error:
+            raise UnauthorizedError(
+                "sign_in_failed", f"the authorization was rejected: {error}"
+            ) from error
+        return self._build_identity(claims)
+
+    async def _validate_id_token(self, id_token: str, *, nonce: str) -> dict[str, Any]:
+        metadata = await self._oauth_client.load_server_metadata()
+        if self._jwks_client is None:
+            self._jwks_client = jwt.PyJWKClient(
+                metadata["jwks_uri"], timeout=REQUEST_TIMEOUT_SECONDS
+            )
+        signing_key = await asyncio.to_thread(self._jwks_client.get_signing_key_from_jwt, id_token)
+        # PyJWT checks the audience: Authlib accepts a wrong `aud` when `azp` matches.
+        claims: dict[str, Any] = jwt.decode(
+            id_token,
+            signing_key,
+            algorithms=SIGNATURE_ALGORITHMS,
+            audience=self._settings.oidc_client_id,
+            issuer=metadata["issuer"],
+            leeway=CLOCK_SKEW_SECONDS,
+        )
+        CodeIDToken(
+            claims,
+            jwt.get_unverified_header(id_token),
+            params={"nonce": nonce, "client_id": self._settings.oidc_client_id},
+        ).validate(leeway=CLOCK_SKEW_SECONDS)
+        return claims
+
+    async def _fetch_user_info(self, tokens: dict[str, Any], *, subject: str) -> dict[str, Any]:
+        """A conforming provider may return profile claims from its UserInfo endpoint only."""
+        metadata = await self._oauth_client.load_server_metadata()
+        if "userinfo_endpoint" not in metadata:
+            return {}
+        user_info = dict(await self._oauth_client.userinfo(token=tokens))
+        return user_info if user_info.get("sub") == subject else {}
+
+    def _build_identity(self, claims: dict[str, Any]) -> Identity:
+        email = str(clean_text(claims.get("email") or "")).lower()
+        if not email:
+            raise UnauthorizedError("email_missing", "the identity has no email claim")
+        email_verified = claims.get(
+            "email_verified", self._settings.oidc_trust_missing_email_verified
+        )
+        display_name = str(clean_text(claims.get("name") or "")) or email.partition("@")[0]
+        return Identity(
+            issuer=claims["iss"],
+            subject=claims["sub"],
+            email=email,
+            # Some providers send this claim as a string.
+            is_email_verified=email_verified in (True, "true"),
+            display_name=display_name[:MAX_DISPLAY_NAME_LENGTH],
+            avatar_url=claims.get("picture"),
+        )

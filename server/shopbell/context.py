@@ -1,0 +1,77 @@
+"""The objects that live as long as an API process, and the dependencies that expose them."""
+
+from collections.abc import AsyncIterator
+from dataclasses import dataclass
+from datetime import datetime
+from typing import Annotated
+
+from fastapi import Depends, Request
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
+from starlette.requests import HTTPConnection
+
+from shopbell.auth.identity_provider import IdentityProviderClient
+from shopbell.auth.tokens import TokenCodec
+from shopbell.clock import Clock
+from shopbell.config import Settings
+from shopbell.database import begin_transaction, create_database_engine
+from shopbell.media.signing import MediaUrlSigner
+from shopbell.rate_limit import RateLimiter
+from shopbell.realtime.hub import Hub
+
+
+@dataclass(frozen=True)
+class AppContext:
+    settings: Settings
+    clock: Clock
+    engine: AsyncEngine
+    hub: Hub
+    identity_provider: IdentityProviderClient
+    rate_limiter: RateLimiter
+    signer: MediaUrlSigner
+    tokens: TokenCodec
+
+
+def create_context(settings: Settings, clock: Clock) -> AppContext:
+    tokens = TokenCodec(secret_key=settings.secret_key.get_secret_value(), clock=clock)
+    return AppContext(
+        settings=settings,
+        clock=clock,
+        engine=create_database_engine(settings),
+        hub=Hub(),
+        identity_provider=IdentityProviderClient(settings),
+        rate_limiter=RateLimiter(clock),
+        signer=MediaUrlSigner(public_url=settings.public_url, tokens=tokens, clock=clock),
+        tokens=tokens,
+    )
+
+
+async def get_context(connection: HTTPConnection) -> AppContext:
+    context: AppContext = connection.app.state.context
+    return context
+
+
+Context = Annotated[AppContext, Depends(get_context)]
+
+
+async def get_session(context: Context) -> AsyncIterator[AsyncSession]:
+    async with begin_transaction(context.engine) as session:
+        yield session
+
+
+# The "function" scope commits before the response is sent, so a failed commit is never a 200.
+Session = Annotated[AsyncSession, Depends(get_session, scope="function")]
+
+
+async def get_request_time(context: Context) -> datetime:
+    return context.clock.get_time()
+
+
+Now = Annotated[datetime, Depends(get_request_time)]
+
+
+async def limit_new_sessions(request: Request, context: Context) -> None:
+    context.rate_limiter.count_request(
+        limit_name="sessions_per_minute",
+        limit=context.settings.sessions_per_minute,
+        key=(request.url.path, request.client.host if request.client else None),
+    )

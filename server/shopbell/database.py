@@ -1,0 +1,68 @@
+"""The engine, the declarative base, and the transaction that every request and job runs in."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from datetime import datetime
+from enum import StrEnum
+from typing import Any, ClassVar
+
+from sqlalchemy import ARRAY, URL, DateTime, Enum, Text, make_url, text
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
+from sqlalchemy.orm import DeclarativeBase
+
+from shopbell.config import DatabaseSettings
+
+NOTIFICATION_CHANNEL = "shopbell_events"
+NOTIFY_STATEMENT = text(
+    f"SELECT pg_notify('{NOTIFICATION_CHANNEL}', payload)"
+    " FROM unnest(CAST(:payloads AS text[])) AS payload"
+)
+
+
+class Base(DeclarativeBase):
+    """Models describe columns for queries. Constraints and indexes are in the migrations."""
+
+    type_annotation_map: ClassVar[dict[Any, Any]] = {
+        datetime: DateTime(timezone=True),
+        str: Text,
+        list[str]: ARRAY(Text),
+    }
+
+
+def create_enum_type(enum_class: type[StrEnum]) -> Enum:
+    """Map `enum_class` to a text column that holds its values."""
+    return Enum(
+        enum_class, native_enum=False, values_callable=lambda members: list(map(str, members))
+    )
+
+
+def build_sqlalchemy_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
+    return create_async_engine(
+        build_sqlalchemy_url(settings.database_url),
+        pool_size=settings.database_pool_size,
+        max_overflow=0,
+        pool_timeout=10,
+        # Parameters contain message text, which must not reach the log through an exception.
+        hide_parameters=True,
+        connect_args={"connect_timeout": 5, "options": "-c timezone=UTC"},
+    )
+
+
+def queue_notification(session: AsyncSession, payload: str) -> None:
+    """Send `payload` to every API process if, and when, the transaction commits."""
+    session.info.setdefault("notification_payloads", []).append(payload)
+
+
+@asynccontextmanager
+async def begin_transaction(engine: AsyncEngine) -> AsyncIterator[AsyncSession]:
+    """Commit on success and roll back on an exception. Services never commit."""
+    async with AsyncSession(engine, expire_on_commit=False) as session:
+        yield session
+        await session.flush()
+        if payloads := session.info.get("notification_payloads"):
+            await session.execute(NOTIFY_STATEMENT, {"payloads": payloads})
+        await session.commit()

@@ -1,0 +1,47 @@
+from collections.abc import Collection
+from functools import partial
+from typing import get_args
+from uuid import UUID
+
+from sqlalchemy import bindparam, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from shopbell.conversations.models import Conversation
+from shopbell.media.signing import MediaUrlSigner
+from shopbell.messages.models import Message
+from shopbell.messages.schemas import MessageEvent, MessageEventType, MessageFields, MessageRead
+from shopbell.realtime.publisher import EventLoader, publish_entity
+from shopbell.realtime.topics import get_store_topic
+
+SELECT_MESSAGES = select(Message).where(Message.id.in_(bindparam("ids")))
+
+
+def serialize_message(message: Message, signer: MediaUrlSigner) -> MessageRead:
+    return MessageRead(
+        **dict(MessageFields.model_validate(message)),
+        attachments=signer.sign_attachments(message.attachments),
+    )
+
+
+def publish_message_to_staff(
+    session: AsyncSession, conversation: Conversation, message: Message, type: MessageEventType
+) -> None:
+    publish_entity(session, get_store_topic(conversation.store_id), type, message.id)
+
+
+async def load_message_events(
+    type: MessageEventType,
+    session: AsyncSession,
+    message_ids: Collection[UUID],
+    signer: MediaUrlSigner,
+) -> dict[UUID, MessageEvent]:
+    messages = await session.scalars(SELECT_MESSAGES, {"ids": list(message_ids)})
+    return {
+        message.id: MessageEvent(type=type, message=serialize_message(message, signer))
+        for message in messages.unique()
+    }
+
+
+EVENT_LOADERS: dict[str, EventLoader] = {
+    type: partial(load_message_events, type) for type in get_args(MessageEventType)
+}

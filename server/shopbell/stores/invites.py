@@ -1,0 +1,63 @@
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import delete, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from shopbell.auth.models import Agent
+from shopbell.errors import ConflictError, NotFoundError
+from shopbell.stores.events import publish_membership_change, publish_store_update
+from shopbell.stores.models import Invite, Membership, Store
+from shopbell.stores.schemas import InviteCreate
+
+INVITE_LIFETIME = timedelta(days=14)
+
+
+async def create_invite(
+    session: AsyncSession, *, store_id: UUID, form: InviteCreate, now: datetime
+) -> Invite:
+    """Inviting an address again replaces the role and the expiry of its invite."""
+    if await session.get(Store, store_id) is None:
+        raise NotFoundError("store", store_id)
+    active_member = (
+        select(Membership)
+        .join(Agent)
+        .where(Membership.store_id == store_id, Membership.active, Agent.email == form.email)
+    )
+    if await session.scalar(select(active_member.exists())):
+        raise ConflictError("already_member", f"email={form.email} belongs to an active member")
+
+    terms = {"role": form.role, "created_at": now, "expires_at": now + INVITE_LIFETIME}
+    invites = await session.scalars(
+        insert(Invite)
+        .values(store_id=store_id, email=form.email, **terms)
+        .on_conflict_do_update(index_elements=[Invite.email, Invite.store_id], set_=terms)
+        .returning(Invite)
+    )
+    publish_store_update(session, store_id=store_id, resource="invites")
+    return invites.one()
+
+
+async def claim_invites(session: AsyncSession, *, agent: Agent, now: datetime) -> None:
+    if not agent.is_email_verified:
+        return
+    invites = await session.execute(
+        delete(Invite)
+        .where(Invite.email == agent.email, Invite.expires_at > now)
+        .returning(Invite.store_id, Invite.role)
+    )
+    for store_id, role in invites.all():
+        terms = {"role": role, "active": True, "created_at": now}
+        await session.execute(
+            insert(Membership)
+            .values(store_id=store_id, agent_id=agent.id, **terms)
+            .on_conflict_do_update(
+                index_elements=[Membership.store_id, Membership.agent_id],
+                set_=terms,
+                # An invite never changes the role of an active member.
+                where=~Membership.active,
+            )
+        )
+        publish_membership_change(session, store_id=store_id, agent_id=agent.id)
+        publish_store_update(session, store_id=store_id, resource="invites")

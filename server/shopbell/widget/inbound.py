@@ -1,0 +1,76 @@
+"""Stores a customer's message."""
+
+from datetime import datetime
+from uuid import uuid4
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from shopbell.conversations.models import Conversation
+from shopbell.conversations.transitions import apply_customer_message
+from shopbell.customers.models import Customer, Visitor
+from shopbell.errors import ForbiddenError
+from shopbell.media.attachments import claim_attachments
+from shopbell.messages.models import Message, SenderType
+from shopbell.messages.service import find_original_message, validate_content
+from shopbell.messages.timeline import append_message
+from shopbell.widget.schemas import InboundMessage
+from shopbell.widget.service import find_visitor_conversation, get_visitor
+
+
+async def receive_customer_message(
+    session: AsyncSession, *, visitor: Visitor, form: InboundMessage, now: datetime
+) -> Message:
+    if (form.store_id, form.visitor_ref) != (visitor.store_id, visitor.id):
+        raise ForbiddenError("visitor_mismatch", "store_id and visitor_ref must match the token")
+    conversation = await lock_or_create_conversation(session, visitor, now)
+    message = Message(
+        client_id=form.client_id or uuid4(),
+        sender_type=SenderType.CUSTOMER,
+        body=form.text or None,
+        sent_at=form.sent_at,
+    )
+    if original := await find_original_message(
+        session, conversation_id=conversation.id, message=message
+    ):
+        return original
+
+    validate_content(text=message.body, attachment_count=len(form.attachments))
+    message.attachments = await claim_attachments(
+        session,
+        references=form.attachments,
+        store_id=visitor.store_id,
+        uploader_id=visitor.id,
+        message_id=message.id,
+        now=now,
+    )
+    update_customer(conversation.customer, form)
+    apply_customer_message(conversation, now)
+    append_message(session, conversation=conversation, message=message, now=now)
+    return message
+
+
+async def lock_or_create_conversation(
+    session: AsyncSession, visitor: Visitor, now: datetime
+) -> Conversation:
+    if conversation := await find_visitor_conversation(session, visitor_id=visitor.id, lock=True):
+        return conversation
+    # The visitor's row lock lets only one of several parallel first messages create the rows.
+    await get_visitor(session, visitor_id=visitor.id, lock=True)
+    if conversation := await find_visitor_conversation(session, visitor_id=visitor.id, lock=True):
+        return conversation
+    conversation = Conversation(
+        store_id=visitor.store_id,
+        customer=Customer(store_id=visitor.store_id, external_ref=visitor.id, name=""),
+        created_at=now,
+        last_message_at=now,
+        last_customer_message_at=now,
+    )
+    session.add(conversation)
+    await session.flush()
+    return conversation
+
+
+def update_customer(customer: Customer, form: InboundMessage) -> None:
+    customer.name = " ".join(form.visitor_name.split()) or customer.name
+    customer.email = form.visitor_email or customer.email
+    customer.page_url = form.page_url or customer.page_url

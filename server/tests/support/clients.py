@@ -1,0 +1,94 @@
+"""HTTP clients that act as one agent or one visitor."""
+
+from uuid import uuid4
+
+import httpx2
+from websockets.asyncio.client import connect
+
+from tests.support.sockets import SocketClient
+from tests.support.waiting import TIMEOUT_SECONDS
+
+
+class ApiClient(httpx2.AsyncClient):
+    def __init__(self, server):
+        # Without verify=False each client loads the CA bundle, which plain HTTP does not use.
+        super().__init__(base_url=server.url, timeout=TIMEOUT_SECONDS, verify=False)
+        self.server = server
+
+    async def open_socket(self, path):
+        authorization = self.headers.get("Authorization")
+        connection = await self.server.resources.enter_async_context(
+            connect(
+                self.server.url.replace("http", "ws", 1) + path,
+                additional_headers={"Authorization": authorization} if authorization else None,
+                max_queue=None,
+            )
+        )
+        return SocketClient(connection)
+
+
+class AgentClient(ApiClient):
+    def __init__(self, server, *, agent_id, email, store_id, session_id, refresh_token):
+        super().__init__(server)
+        self.agent_id = agent_id
+        self.email = email
+        self.store_id = store_id
+        self.session_id = session_id
+        self.refresh_token = refresh_token
+
+    async def subscribe(self):
+        socket = await self.open_socket("/ws")
+        await socket.send_command("subscribe", store_id=self.store_id)
+        await socket.receive_event("subscribed")
+        return socket
+
+    async def post_message(self, conversation_id, body="Hello from the store", **fields):
+        form = {"client_id": str(uuid4()), "body": body, **fields}
+        return await self.post(f"/conversations/{conversation_id}/messages", json=form)
+
+    async def send_message(self, *arguments, **fields):
+        return (await self.post_message(*arguments, **fields)).raise_for_status().json()
+
+    async def fetch_json(self, path, **query):
+        return (await self.get(path, params=query)).raise_for_status().json()
+
+    async def fetch_inbox(self, **query):
+        return (await self.fetch_json(f"/stores/{self.store_id}/conversations", **query))["items"]
+
+    async def fetch_conversation(self, conversation_id):
+        return await self.fetch_json(f"/conversations/{conversation_id}")
+
+    async def fetch_messages(self, conversation_id, **query):
+        path = f"/conversations/{conversation_id}/messages"
+        return (await self.fetch_json(path, **query))["items"]
+
+
+class VisitorClient(ApiClient):
+    def __init__(self, server, *, store_id, visitor_ref, name):
+        super().__init__(server)
+        self.store_id = store_id
+        self.visitor_ref = visitor_ref
+        self.name = name
+
+    async def subscribe(self):
+        socket = await self.open_socket("/widget/ws")
+        await socket.receive_event("ready")
+        return socket
+
+    async def post_message(self, text="Hello from a customer", **fields):
+        form = {
+            "store_id": self.store_id,
+            "visitor_ref": self.visitor_ref,
+            "visitor_name": self.name,
+            "text": text,
+            "attachments": [],
+            "sent_at": "2027-01-11T12:00:00Z",
+            **fields,
+        }
+        return await self.post("/widget/messages", json=form)
+
+    async def send_message(self, *arguments, **fields):
+        return (await self.post_message(*arguments, **fields)).raise_for_status().json()
+
+    async def fetch_messages(self):
+        return (await self.get("/widget/messages")).raise_for_status().json()["items"]

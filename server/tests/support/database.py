@@ -1,0 +1,48 @@
+import os
+from contextlib import contextmanager
+from uuid import uuid4
+
+import psycopg
+from sqlalchemy import make_url
+
+from shopbell.migrate import upgrade_database
+
+
+def build_database_url(database_name):
+    server_url = make_url(os.environ.get("DATABASE_URL") or "postgresql:///shopbell")
+    return server_url.set(database=database_name).render_as_string(hide_password=False)
+
+
+@contextmanager
+def create_temporary_database():
+    """Yield the URL of a migrated database on the server of DATABASE_URL, then drop it."""
+    name = f"shopbell_test_{uuid4().hex}"
+    with psycopg.connect(build_database_url("postgres"), autocommit=True) as connection:
+        connection.execute(f"CREATE DATABASE {name}")
+        try:
+            upgrade_database(build_database_url(name))
+            yield build_database_url(name)
+        finally:
+            connection.execute(f"DROP DATABASE {name} WITH (FORCE)")
+
+
+def list_table_names(connection):
+    rows = connection.execute(
+        "SELECT tablename FROM pg_tables"
+        " WHERE schemaname = 'public' AND tablename <> 'alembic_version' ORDER BY tablename"
+    )
+    return [name for (name,) in rows]
+
+
+def truncate_tables(database_url):
+    with psycopg.connect(database_url) as connection:
+        connection.execute(f"TRUNCATE {', '.join(list_table_names(connection))}")
+
+
+def dump_tables(database_url):
+    """Return every row as text, by table name."""
+    with psycopg.connect(database_url) as connection:
+        return {
+            name: sorted(row for (row,) in connection.execute(f"SELECT t::text FROM {name} t"))
+            for name in list_table_names(connection)
+        }

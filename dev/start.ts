@@ -1,9 +1,10 @@
 /** `npm run dev`: starts the server, its stand-ins, Metro and the browser preview. */
+import { once } from 'node:events';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { startBackend } from './stack/backend';
-import { runCommandLine, SetupError } from './stack/commandLine';
+import { runCommandLine } from './stack/commandLine';
 import { buildExpoCommand, buildPhoneEnvironment } from './stack/expo';
 import { waitUntilServing } from './stack/http';
 import { PREVIEW_DIRECTORY, ROOT_DIRECTORY } from './stack/paths';
@@ -61,9 +62,7 @@ async function startServices(services: Service[]): Promise<ChildService[]> {
 
 runCommandLine(async () => {
   const shutdown = new AbortController();
-  const shutdownRequested = new Promise<null>(resolve => {
-    shutdown.signal.addEventListener('abort', () => resolve(null));
-  });
+  const shutdownRequested = once(shutdown.signal, 'abort');
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
     process.on(signal, () => shutdown.abort());
   }
@@ -71,11 +70,10 @@ runCommandLine(async () => {
   const services: Service[] = [];
   try {
     const processes = await startServices(services);
-    const exits = processes.map(child => child.exited.then(() => child.name));
-    const exitedName = await Promise.race([shutdownRequested, ...exits]);
-    if (exitedName !== null) {
-      throw new SetupError(`The ${exitedName} process exited. See its log above.`);
+    for (const child of processes) {
+      void child.exited.then(() => console.log(`[${child.name}] Exited.`));
     }
+    await shutdownRequested;
   } catch (error) {
     // Ctrl-C also reaches the child processes, whose exit is then not a failure.
     if (!shutdown.signal.aborted) {

@@ -1,5 +1,6 @@
 import path from 'node:path';
 
+import { build } from 'esbuild';
 import express from 'express';
 
 import { createPageAssetRouter } from '../pages/assets';
@@ -16,6 +17,11 @@ export async function startWidgetPage(
   app.use(createPageAssetRouter(), express.static(path.join(__dirname, 'public')));
   app.get('/config.json', (_, response) => {
     response.json({ apiUrl: settings.apiUrl, stores });
+  });
+  app.get('/widget.js', async (_, response) => {
+    const entryPoints = [path.join(__dirname, 'page/main.ts')];
+    const { outputFiles } = await build({ entryPoints, bundle: true, write: false });
+    response.type('js').send(outputFiles[0]?.text);
   });
   return serveHttp(settings.ports.widget, app);
 }

@@ -1,0 +1,3 @@
+import type { components } from '../../src/api/schema';
+
+export type Schemas = components['schemas'];

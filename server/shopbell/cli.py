@@ -16,12 +16,15 @@ from shopbell.clock import Clock
 from shopbell.config import DatabaseSettings, Settings
 from shopbell.database import begin_transaction, create_database_engine
 from shopbell.errors import ApiError
+from shopbell.job_catalog import PERIODIC_JOBS
+from shopbell.logs import configure_logging
 from shopbell.migrate import upgrade_database
 from shopbell.openapi import build_openapi_document
 from shopbell.stores import invites
 from shopbell.stores import service as stores
 from shopbell.stores.models import Role
 from shopbell.stores.schemas import InviteCreate, StoreCreate
+from shopbell.worker import run_worker
 
 MAX_SOCKET_FRAME_BYTES = 16 * 1024
 
@@ -54,6 +57,14 @@ def run_server(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> N
         # Compression doubles the memory of an idle socket.
         ws_per_message_deflate=False,
     )
+
+
+@commands.command("worker")
+def start_worker() -> None:
+    """Run the background jobs and their scheduler."""
+    settings = Settings()
+    configure_logging(settings.log_level)
+    raise typer.Exit(run_worker(settings, PERIODIC_JOBS))
 
 
 @commands.command("create-store")

@@ -1,7 +1,7 @@
 """Settings, read from the environment and from `.env` in the working directory."""
 
 from pathlib import Path
-from typing import Annotated
+from typing import Annotated, Literal
 from urllib.parse import urlsplit
 
 from pydantic import AfterValidator, Field, PositiveInt, SecretStr, field_validator
@@ -39,6 +39,7 @@ class Settings(DatabaseSettings):
     public_url: SecureUrl
     media_directory: Path
     cors_origins: Annotated[list[str], NoDecode] = []
+    log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
 
     oidc_issuer: SecureUrl
     oidc_client_id: str

@@ -1,0 +1,9 @@
+"""Every job that the worker runs."""
+
+from shopbell.health import tasks as health_tasks
+from shopbell.privacy import tasks as privacy_tasks
+
+PERIODIC_JOBS = [
+    *health_tasks.PERIODIC_JOBS,
+    *privacy_tasks.PERIODIC_JOBS,
+]

@@ -15,7 +15,7 @@ import { createMissingTestStores } from './stack/stores';
 import { startWidgetPage } from './widget/server';
 
 function startMetro(settings: StackSettings): ChildService {
-  const args = ['start', '--dev-client', '--port', `${settings.ports.metro}`];
+  const args = ['start', '--port', `${settings.ports.metro}`];
   const command = buildExpoCommand(ROOT_DIRECTORY, args, buildPhoneEnvironment(settings));
   return startProcess('metro', command, console.log);
 }

@@ -25,7 +25,7 @@ h2 {
   font-weight: 800;
 }
 
-main {
+main.card {
   display: flex;
   flex: 0 1 440px;
   flex-direction: column;

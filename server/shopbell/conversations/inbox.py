@@ -1,6 +1,7 @@
 """The filtered and sorted conversation list, paged by keyset."""
 
 import base64
+from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
@@ -80,6 +81,15 @@ async def list_inbox(
             return InboxPage(items=items, next_cursor=encode_cursor(next_cursor))
         cursor = None
     return InboxPage(items=[item for _, item in rows], next_cursor=None)
+
+
+async def load_inbox_conversations(
+    session: AsyncSession, *, membership: Membership, conversation_ids: Collection[UUID]
+) -> dict[UUID, InboxConversation]:
+    statement = select_matching_conversations(membership, InboxQuery())
+    rows = await session.execute(statement.where(Conversation.id.in_(conversation_ids)))
+    items = [serialize_inbox_conversation(*row) for row in rows]
+    return {item.id: item for item in items}
 
 
 def select_matching_conversations(

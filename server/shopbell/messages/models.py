@@ -6,9 +6,10 @@ from uuid import UUID, uuid4
 from sqlalchemy import ColumnElement, ForeignKey
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.hybrid import hybrid_property
-from sqlalchemy.orm import Mapped, MappedAsDataclass, mapped_column, relationship
+from sqlalchemy.orm import Mapped, MappedAsDataclass, mapped_column, relationship, validates
 
 from shopbell.database import Base, create_enum_type
+from shopbell.search.text import build_search_columns
 
 
 class SenderType(StrEnum):
@@ -39,6 +40,9 @@ class Message(MappedAsDataclass, Base, kw_only=True, eq=False, repr=False):
     customer_message_count: Mapped[int] = mapped_column(init=False)
     created_at: Mapped[datetime] = mapped_column(init=False)
 
+    search_text: Mapped[str] = mapped_column(init=False, deferred=True)
+    search_key: Mapped[str] = mapped_column(init=False, deferred=True)
+
     client_id: Mapped[UUID] = mapped_column(default_factory=uuid4)
     sender_type: Mapped[SenderType] = mapped_column(create_enum_type(SenderType))
     sender_agent_id: Mapped[UUID | None] = mapped_column(default=None)
@@ -63,6 +67,11 @@ class Message(MappedAsDataclass, Base, kw_only=True, eq=False, repr=False):
         order_by=(Reaction.created_at, Reaction.emoji),
         default_factory=list,
     )
+
+    @validates("body")
+    def update_search_columns(self, attribute_name: str, body: str | None) -> str | None:
+        self.search_text, self.search_key = build_search_columns(body)
+        return body
 
     @property
     def pinned(self) -> bool:

@@ -5,6 +5,7 @@ from uuid import uuid4
 import httpx2
 from websockets.asyncio.client import connect
 
+from shopbell.realtime.topics import get_session_topic, get_visitor_topic
 from tests.support.sockets import SocketClient
 from tests.support.waiting import TIMEOUT_SECONDS
 
@@ -15,7 +16,7 @@ class ApiClient(httpx2.AsyncClient):
         super().__init__(base_url=server.url, timeout=TIMEOUT_SECONDS, verify=False)
         self.server = server
 
-    async def open_socket(self, path):
+    async def open_socket(self, path, *, topic=None):
         authorization = self.headers.get("Authorization")
         connection = await self.server.resources.enter_async_context(
             connect(
@@ -24,7 +25,7 @@ class ApiClient(httpx2.AsyncClient):
                 max_queue=None,
             )
         )
-        return SocketClient(connection)
+        return SocketClient(connection, server=self.server, topic=topic)
 
 
 class AgentClient(ApiClient):
@@ -37,7 +38,7 @@ class AgentClient(ApiClient):
         self.refresh_token = refresh_token
 
     async def subscribe(self):
-        socket = await self.open_socket("/ws")
+        socket = await self.open_socket("/ws", topic=get_session_topic(self.session_id))
         await socket.send_command("subscribe", store_id=self.store_id)
         await socket.receive_event("subscribed")
         return socket
@@ -71,7 +72,7 @@ class VisitorClient(ApiClient):
         self.name = name
 
     async def subscribe(self):
-        socket = await self.open_socket("/widget/ws")
+        socket = await self.open_socket("/widget/ws", topic=get_visitor_topic(self.visitor_ref))
         await socket.receive_event("ready")
         return socket
 

@@ -14,11 +14,11 @@ def build_database_url(database_name):
 
 
 @contextmanager
-def create_temporary_database():
+def create_temporary_database(options=""):
     """Yield the URL of a migrated database on the server of DATABASE_URL, then drop it."""
     name = f"shopbell_test_{uuid4().hex}"
     with psycopg.connect(build_database_url("postgres"), autocommit=True) as connection:
-        connection.execute(f"CREATE DATABASE {name}")
+        connection.execute(f"CREATE DATABASE {name} {options}")
         try:
             upgrade_database(build_database_url(name))
             yield build_database_url(name)
@@ -36,7 +36,12 @@ def list_table_names(connection):
 
 def truncate_tables(database_url):
     with psycopg.connect(database_url) as connection:
-        connection.execute(f"TRUNCATE {', '.join(list_table_names(connection))}")
+        # TRUNCATE rewrites every table's and index's file, which is slower for a few rows.
+        # Foreign keys are checked at the end of the statement, so the order does not matter.
+        deletions = [
+            f"deleted_{name} AS (DELETE FROM {name})" for name in list_table_names(connection)
+        ]
+        connection.execute(f"WITH {', '.join(deletions)} SELECT")
 
 
 def dump_tables(database_url):

@@ -96,10 +96,28 @@ class ApiServer:
         return await self.resources.enter_async_context(client)
 
 
+class UvicornServer(uvicorn.Server):
+    """Stops without the fixed delays of uvicorn's shutdown, which add 0.2 s to each test."""
+
+    def __init__(self, config):
+        super().__init__(config)
+        self.stop_event = asyncio.Event()
+
+    async def main_loop(self):
+        await self.stop_event.wait()
+
+    async def shutdown(self, sockets=None):
+        self.servers[0].close()
+        for connection in list(self.server_state.connections):
+            connection.shutdown()
+        await wait_until(lambda: not self.server_state.tasks)
+        await self.lifespan.shutdown()
+
+
 @asynccontextmanager
 async def run_api_server(settings, clock):
     app = create_app(settings, clock)
-    server = uvicorn.Server(uvicorn.Config(app, port=0, log_config=None))
+    server = UvicornServer(uvicorn.Config(app, port=0, log_config=None))
     task = asyncio.create_task(server.serve())
     try:
         await wait_until(lambda: server.started and app.state.context.hub.is_listening)
@@ -109,5 +127,5 @@ async def run_api_server(settings, clock):
                 url=f"http://127.0.0.1:{port}", context=app.state.context, resources=resources
             )
     finally:
-        server.should_exit = True
+        server.stop_event.set()
         await task

@@ -1,12 +1,21 @@
 import asyncio
 import json
 
+from pydantic import BaseModel
+
+from shopbell.realtime.publisher import publish_event
 from tests.support.waiting import TIMEOUT_SECONDS
 
 
+class MarkerEvent(BaseModel):
+    type: str = "test.marker"
+
+
 class SocketClient:
-    def __init__(self, connection):
+    def __init__(self, connection, *, server, topic):
         self.connection = connection
+        self.server = server
+        self.topic = topic
 
     async def send_command(self, type, **fields):
         await self.connection.send(json.dumps({"type": type, **fields}))
@@ -21,6 +30,13 @@ class SocketClient:
 
     async def receive_event(self, event_type):
         return (await self.receive_until(event_type))[-1]
+
+    async def receive_pending_events(self):
+        """Return the unread events of every transaction that has committed so far."""
+        # Delivery follows commit order, so the marker arrives after all of them.
+        async with self.server.begin_transaction() as session:
+            publish_event(session, self.topic, MarkerEvent())
+        return (await self.receive_until(MarkerEvent().type))[:-1]
 
     async def wait_for_close_code(self):
         await asyncio.wait_for(self.connection.wait_closed(), TIMEOUT_SECONDS)

@@ -44,3 +44,20 @@ test('the widget page reports a displayed reply as read', async ({ store: { admi
     .poll(() => admin.findConversation('Maya Okafor'))
     .toMatchObject({ customer_read_sequence: message.sequence });
 });
+
+test('the widget page shows a reaction live', async ({ page, store: { admin } }) => {
+  const conversation = await admin.findConversation('Maya Okafor');
+
+  await admin.http.put(`/messages/${conversation.last_message.id}/reactions/👍`);
+
+  await expect(page.getByRole('listitem')).toContainText('👍 1');
+});
+
+test('the widget page erases the customer’s data', async ({ page, store: { admin } }) => {
+  page.on('dialog', dialog => dialog.accept());
+
+  await page.getByRole('button', { name: 'Erase my data' }).click();
+
+  await expect(page.getByRole('button', { name: 'Start chat' })).toBeVisible();
+  await expect(admin.findConversation('Maya Okafor')).rejects.toThrow('has no conversation');
+});

@@ -1,32 +1,22 @@
 import escapeHtml from 'escape-html';
 
+import { renderPage } from '../pages/renderPage';
 import { TEST_LOGINS, TEST_STORES, type Account } from './testLogins';
 
+const CUSTOM_ACCOUNT_FORM_HTML = `<h2 class="label">Or sign in as anyone</h2>
+  <form method="post" class="card custom-account">
+    <label>Name <input name="name" required autocomplete="off" /></label>
+    <label>Email <input name="email" type="email" required autocomplete="off" /></label>
+    <button class="primary">Sign in</button>
+  </form>`;
+
 export function renderLoginPage(): string {
-  return `<!doctype html>
-<html lang="en">
-  <head>
-    <meta charset="utf-8" />
-    <meta name="viewport" content="width=device-width, initial-scale=1" />
-    <title>Choose a test account</title>
-    <link rel="icon" href="/icon.svg" />
-    <link rel="stylesheet" href="/styles/base.css" />
-    <link rel="stylesheet" href="/styles/login.css" />
-  </head>
-  <body>
-    <main>
-      <p class="label">Development sign-in</p>
-      <h1>Choose a test account</h1>
-      ${Object.values(TEST_LOGINS).map(renderAccountForm).join('')}
-      <h2 class="label">Or sign in as anyone</h2>
-      <form method="post" class="card custom-account">
-        <label>Name <input name="name" required autocomplete="off" /></label>
-        <label>Email <input name="email" type="email" required autocomplete="off" /></label>
-        <button class="primary">Sign in</button>
-      </form>
-    </main>
-  </body>
-</html>`;
+  const accountFormsHtml = Object.values(TEST_LOGINS).map(renderAccountForm).join('');
+  return renderPage(
+    'Development sign-in',
+    'Choose a test account',
+    accountFormsHtml + CUSTOM_ACCOUNT_FORM_HTML
+  );
 }
 
 function renderAccountForm(account: Account): string {

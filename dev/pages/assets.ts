@@ -4,7 +4,7 @@ import express, { Router } from 'express';
 
 import { PREVIEW_DIRECTORY } from '../stack/paths';
 
-/** Serves the styles, fonts and icon that the login page and the widget page share. */
+/** Serves the styles, fonts and icon that the development pages share. */
 export function createPageAssetRouter(): Router {
   const fontDirectory = path.dirname(require.resolve('@expo-google-fonts/inter/package.json'));
   return Router()

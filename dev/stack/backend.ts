@@ -1,9 +1,9 @@
 import { mkdir } from 'node:fs/promises';
 
 import { startIdentityProvider } from '../identity/provider';
+import { startMailCatcher } from '../mail/mailCatcher';
 import { createDatabaseIfMissing } from './database';
 import { waitUntilServing } from './http';
-import { startMailCatcher } from './mailCatcher';
 import { startProcess, stopServices, type ChildService, type Service } from './processes';
 import { buildServerCommand, runServerCommand } from './python';
 import { buildServerEnvironment, LOOPBACK_ADDRESS, type StackSettings } from './settings';

@@ -1,15 +1,9 @@
+import type { Mail } from '../../dev/mail/inboxPage';
 import type { StackSettings } from '../../dev/stack/settings';
 
-interface Mail {
-  to: { address: string }[];
-  subject: string;
-  text?: string;
-  html?: string;
-}
-
-/** Lists what the mail catcher received for `recipient`. Use it with `expect.poll`. */
+/** Lists what the mail catcher received for `recipient`, newest first. Use with `expect.poll`. */
 export async function listMail(settings: StackSettings, recipient: string): Promise<Mail[]> {
-  const response = await fetch(`${settings.mailUrl}/api/email`);
+  const response = await fetch(`${settings.mailUrl}/mails.json`);
   const mails = (await response.json()) as Mail[];
-  return mails.filter(mail => mail.to.some(({ address }) => address === recipient));
+  return mails.filter(mail => mail.recipients.includes(recipient));
 }

@@ -45,3 +45,9 @@ h2 {
   display: grid;
   gap: 12px;
 }
+
+.mail-text {
+  margin-top: 8px;
+  overflow-wrap: anywhere;
+  white-space: pre-wrap;
+}

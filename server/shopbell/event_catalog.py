@@ -1,5 +1,7 @@
 """Every frame that a socket sends to its client, and the loaders that build them."""
 
+from shopbell.alerts import events as alert_events
+from shopbell.alerts.schemas import AlertCreatedEvent, PushEvent
 from shopbell.conversations import events as conversation_events
 from shopbell.conversations.schemas import (
     ConversationDeletedEvent,
@@ -28,6 +30,8 @@ AgentEvent = (
     | ReadStateUpdatedEvent
     | TypingEvent
     | StoreUpdatedEvent
+    | AlertCreatedEvent
+    | PushEvent
 )
 
 WidgetEvent = (
@@ -39,6 +43,7 @@ WidgetEvent = (
 )
 
 EVENT_LOADERS = {
+    **alert_events.EVENT_LOADERS,
     **conversation_events.EVENT_LOADERS,
     **message_events.EVENT_LOADERS,
     **widget_events.EVENT_LOADERS,

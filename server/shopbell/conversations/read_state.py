@@ -7,6 +7,7 @@ from sqlalchemy import func, literal, select
 from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from shopbell.alerts.read_state import mark_conversation_alerts_read
 from shopbell.auth.access import Principal
 from shopbell.conversations.inbox import IS_UNREAD, build_read_state_join
 from shopbell.conversations.models import Conversation, ReadState
@@ -50,6 +51,12 @@ async def mark_conversation_read(
     )
     event = ReadStateUpdatedEvent(conversation_id=conversation_id, read_message_count=counts.one())
     publish_event(session, get_member_topic(conversation.store_id, principal.agent_id), event)
+    await mark_conversation_alerts_read(
+        session,
+        membership=principal.memberships[conversation.store_id],
+        conversation_id=conversation_id,
+        read_message_count=event.read_message_count,
+    )
     return ReadStateRead.model_validate(event)
 
 

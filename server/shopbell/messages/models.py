@@ -54,6 +54,7 @@ class Message(MappedAsDataclass, Base, kw_only=True, eq=False, repr=False):
     is_note: Mapped[bool] = mapped_column(default=False)
     activity: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True), default=None)
     critical_keywords: Mapped[list[str]] = mapped_column(default_factory=list)
+    critical_ranges: Mapped[list[dict[str, int]]] = mapped_column(JSONB, default_factory=list)
 
     edited_at: Mapped[datetime | None] = mapped_column(default=None)
     deleted: Mapped[bool] = mapped_column(default=False)

@@ -25,6 +25,13 @@ class ReactionRead(Schema):
     emoji: str
 
 
+class TextRange(Schema):
+    """Offsets in Unicode code points, not UTF-16 units. `end` is exclusive."""
+
+    start: int
+    end: int
+
+
 class MessageFields(Schema):
     id: UUID
     conversation_id: UUID
@@ -41,6 +48,8 @@ class MessageFields(Schema):
     activity: Activity | None
     """Set on a staff-only line that records an assignment or a status change."""
     critical_keywords: list[str]
+    critical_ranges: list[TextRange]
+    """Where `critical_keywords` occur in `body`, sorted and without overlaps."""
     reactions: list[ReactionRead]
     created_at: datetime
     edited_at: datetime | None

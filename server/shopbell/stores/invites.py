@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
@@ -7,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from shopbell.auth.models import Agent
 from shopbell.errors import ConflictError, NotFoundError
+from shopbell.mail.service import queue_invite_mail
 from shopbell.stores.events import publish_membership_change, publish_store_update
 from shopbell.stores.models import Invite, Membership, Store
 from shopbell.stores.schemas import InviteCreate
@@ -17,7 +19,7 @@ INVITE_LIFETIME = timedelta(days=14)
 async def create_invite(
     session: AsyncSession, *, store_id: UUID, form: InviteCreate, now: datetime
 ) -> Invite:
-    """Inviting an address again replaces the role and the expiry of its invite."""
+    """Inviting an address again replaces its invite's role and expiry, and mails it again."""
     if await session.get(Store, store_id) is None:
         raise NotFoundError("store", store_id)
     active_member = (
@@ -35,8 +37,30 @@ async def create_invite(
         .on_conflict_do_update(index_elements=[Invite.email, Invite.store_id], set_=terms)
         .returning(Invite)
     )
+    invite = invites.one()
+    await queue_invite_mail(session, invite_id=invite.id, now=now)
     publish_store_update(session, store_id=store_id, resource="invites")
-    return invites.one()
+    return invite
+
+
+async def list_invites(session: AsyncSession, *, store_id: UUID, now: datetime) -> Sequence[Invite]:
+    invites = await session.scalars(
+        select(Invite)
+        .where(Invite.store_id == store_id, Invite.expires_at > now)
+        .order_by(Invite.created_at.desc(), Invite.email)
+    )
+    return invites.all()
+
+
+async def cancel_invite(session: AsyncSession, *, store_id: UUID, invite_id: UUID) -> None:
+    deleted_id = await session.scalar(
+        delete(Invite)
+        .where(Invite.id == invite_id, Invite.store_id == store_id)
+        .returning(Invite.id)
+    )
+    if deleted_id is None:
+        raise NotFoundError("invite", invite_id)
+    publish_store_update(session, store_id=store_id, resource="invites")
 
 
 async def claim_invites(session: AsyncSession, *, agent: Agent, now: datetime) -> None:

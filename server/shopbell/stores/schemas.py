@@ -26,6 +26,14 @@ class MembershipRead(Schema):
     push_enabled: bool
 
 
+class MembershipUpdate(Schema):
+    push_enabled: bool
+
+
+class MemberUpdate(Schema):
+    role: Role
+
+
 class MemberRead(Schema):
     agent_id: UUID
     display_name: str
@@ -51,6 +59,11 @@ class InviteRead(Schema):
     role: Role
     created_at: datetime
     expires_at: datetime
+
+
+class InviteList(Schema):
+    items: list[InviteRead]
+    """Unexpired invites, newest first."""
 
 
 class StoreUpdatedEvent(Schema):

@@ -5,6 +5,7 @@ from uuid import uuid4
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from shopbell.alerts.service import notify_staff_of_message
 from shopbell.conversations.models import Conversation
 from shopbell.conversations.transitions import apply_customer_message
 from shopbell.customers.models import Customer, Visitor
@@ -13,6 +14,7 @@ from shopbell.media.attachments import claim_attachments
 from shopbell.messages.models import Message, SenderType
 from shopbell.messages.service import find_original_message, validate_content
 from shopbell.messages.timeline import append_message
+from shopbell.rules.inbound import flag_critical_keywords, load_inbound_rules, send_auto_replies
 from shopbell.widget.schemas import InboundMessage
 from shopbell.widget.service import find_visitor_conversation, get_visitor
 
@@ -43,9 +45,18 @@ async def receive_customer_message(
         message_id=message.id,
         now=now,
     )
+    # The query precedes every change, so that autoflush does not write the conversation twice.
+    rules = await load_inbound_rules(session, conversation=conversation)
+    if not rules.is_assignee_active:
+        conversation.assignee_id = None
     update_customer(conversation.customer, form)
     apply_customer_message(conversation, now)
+    flag_critical_keywords(conversation=conversation, message=message, keywords=rules.keywords)
     append_message(session, conversation=conversation, message=message, now=now)
+    send_auto_replies(
+        session, conversation=conversation, message=message, auto_replies=rules.auto_replies
+    )
+    await notify_staff_of_message(session, conversation=conversation, message=message)
     return message
 
 

@@ -1,0 +1,103 @@
+"""Case-insensitive whole-word matching, for critical keywords and for auto-replies.
+
+Keywords and text are split into the same tokens, and a keyword matches a run of equal tokens.
+"""
+
+import unicodedata
+from collections.abc import Iterable, Sequence
+from dataclasses import dataclass
+from functools import lru_cache
+from itertools import accumulate
+
+import regex
+
+# These scripts have no word separators or, in Korean, attach particles to the word.
+UNSPACED_SCRIPTS = ("Han", "Hiragana", "Katakana", "Hangul", "Thai", "Lao", "Khmer", "Myanmar")
+UNSPACED_CHARACTERS = "".join(rf"\p{{Script={script}}}" for script in UNSPACED_SCRIPTS)
+# Modifier letters (Lm) are left out: they are apostrophes and the Japanese length mark.
+WORD_CHARACTER = rf"[[\p{{LC}}\p{{Lo}}\p{{N}}]--[{UNSPACED_CHARACTERS}]]"
+# Combining marks, the soft hyphen and the zero-width joiners continue a word.
+WORD_EXTENDER = r"[\p{M}\u00ad\u200c\u200d]"
+WORD = rf"{WORD_CHARACTER}++(?:{WORD_EXTENDER}++{WORD_CHARACTER}*+)*+"
+VISIBLE_GRAPHEME = r"(?![\s\p{Cc}\p{Default_Ignorable_Code_Point}])\X"
+
+TOKEN_PATTERN = regex.compile(f"({WORD}|{VISIBLE_GRAPHEME})", regex.VERSION1)
+IGNORED_PATTERN = regex.compile(r"[\p{Default_Ignorable_Code_Point}\p{Emoji_Modifier}]")
+APOSTROPHE_PATTERN = regex.compile(r"[\u2018\u2019\u02bc\u00b4`]")
+# Commas and semicolons (ASCII, full-width, ideographic, Arabic), tabs and line breaks.
+SEPARATOR_PATTERN = regex.compile(r"[,;\uff0c\uff1b\u3001\u060c\u061b\t\n-\r\x85\u2028\u2029]")
+
+
+@dataclass(frozen=True)
+class KeywordMatches:
+    keywords: list[str]
+    """The matched keywords, once each, in the order of the keyword list."""
+    ranges: list[tuple[int, int]]
+    """Sorted, disjoint (start, end) code point offsets into the text."""
+
+
+def match_keywords(keywords: Sequence[str], text: str) -> KeywordMatches:
+    if not keywords:
+        return KeywordMatches(keywords=[], ranges=[])
+    keywords_by_first_token = index_keywords(tuple(keywords))
+    # Gaps and tokens alternate, so token `index` is part `2 * index + 1`.
+    parts = TOKEN_PATTERN.split(text)
+    part_ends = list(accumulate(map(len, parts)))
+    tokens = normalize_tokens(parts[1::2])
+
+    matched_keywords = set()
+    ranges = []
+    for index, token in enumerate(tokens):
+        for keyword, keyword_tokens in keywords_by_first_token.get(token, ()):
+            end_index = index + len(keyword_tokens)
+            if tokens[index:end_index] == keyword_tokens:
+                matched_keywords.add(keyword)
+                ranges.append((part_ends[2 * index], part_ends[2 * end_index - 1]))
+    return KeywordMatches(
+        keywords=[keyword for keyword in keywords if keyword in matched_keywords],
+        ranges=merge_ranges(ranges),
+    )
+
+
+def clean_keywords(entries: Iterable[str]) -> list[str]:
+    """Split pasted lists, and drop blanks and keywords that are equivalent to an earlier one."""
+    keywords_by_tokens: dict[tuple[str, ...], str] = {}
+    for entry in entries:
+        for keyword in SEPARATOR_PATTERN.split(entry):
+            if tokens := tokenize_keyword(keyword):
+                keywords_by_tokens.setdefault(tuple(tokens), " ".join(keyword.split()))
+    return list(keywords_by_tokens.values())
+
+
+@lru_cache(maxsize=1024)
+def index_keywords(keywords: tuple[str, ...]) -> dict[str, list[tuple[str, list[str]]]]:
+    keywords_by_first_token: dict[str, list[tuple[str, list[str]]]] = {}
+    for keyword in keywords:
+        if tokens := tokenize_keyword(keyword):
+            keywords_by_first_token.setdefault(tokens[0], []).append((keyword, tokens))
+    return keywords_by_first_token
+
+
+def tokenize_keyword(keyword: str) -> list[str]:
+    return normalize_tokens(TOKEN_PATTERN.findall(keyword))
+
+
+def normalize_tokens(tokens: list[str]) -> list[str]:
+    if not tokens:
+        return []
+    # No token contains a line break, so all are normalized in one pass.
+    text = APOSTROPHE_PATTERN.sub("'", IGNORED_PATTERN.sub("", "\n".join(tokens)))
+    text = unicodedata.normalize("NFKC", unicodedata.normalize("NFKC", text).casefold())
+    # Case folding leaves the Turkish dotted and dotless i distinct from their other case.
+    return text.replace("i\u0307", "i").replace("\u0131", "i").split("\n")
+
+
+def merge_ranges(ranges: list[tuple[int, int]]) -> list[tuple[int, int]]:
+    """`ranges` are sorted by start."""
+    merged: list[tuple[int, int]] = []
+    for start, end in ranges:
+        if merged and start <= merged[-1][1]:
+            merged[-1] = (merged[-1][0], max(merged[-1][1], end))
+        else:
+            merged.append((start, end))
+    return merged

@@ -26,7 +26,11 @@ module.exports = {
     '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/@react-native/babel-preset/',
   ],
-  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/jest.setup.js'],
+  setupFiles: [
+    '@shopify/flash-list/jestSetup',
+    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/jest.setup.js',
+  ],
   fakeTimers: { enableGlobally: true },
   clearMocks: true,
   // The first test of a file includes the transformation of lazily required React Native modules.

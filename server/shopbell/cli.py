@@ -2,7 +2,9 @@
 
 import asyncio
 import json
+import logging.config
 from collections.abc import Awaitable, Callable
+from pathlib import Path
 from typing import Annotated, NoReturn, TypeVar
 from uuid import UUID
 
@@ -17,7 +19,7 @@ from shopbell.config import DatabaseSettings, Settings
 from shopbell.database import begin_transaction, create_database_engine
 from shopbell.errors import ApiError
 from shopbell.job_catalog import PERIODIC_JOBS
-from shopbell.logs import configure_logging
+from shopbell.logs import build_log_config
 from shopbell.migrate import upgrade_database
 from shopbell.openapi import build_openapi_document
 from shopbell.stores import invites
@@ -40,16 +42,28 @@ def run_migrations() -> None:
 
 
 @commands.command("serve")
-def run_server(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> None:
+def run_server(
+    host: str = "127.0.0.1",
+    port: int = 8000,
+    workers: int = 1,
+    tls_certificate: Path | None = None,
+    tls_key: Path | None = None,
+) -> None:
     """Run the API and its WebSockets."""
     # Invalid settings fail here, once, instead of in each worker process.
-    Settings()
+    settings = Settings()
     uvicorn.run(
         "shopbell.main:create_app",
         factory=True,
         host=host,
         port=port,
         workers=workers,
+        ssl_certfile=tls_certificate,
+        ssl_keyfile=tls_key,
+        log_config=build_log_config(settings.log_level),
+        # The application reads the proxy headers itself, according to TRUSTED_PROXIES.
+        proxy_headers=False,
+        server_header=False,
         # The access log would record signed media URLs.
         access_log=False,
         timeout_graceful_shutdown=20,
@@ -63,7 +77,8 @@ def run_server(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> N
 def start_worker() -> None:
     """Run the background jobs and their scheduler."""
     settings = Settings()
-    configure_logging(settings.log_level)
+    logging.config.dictConfig(build_log_config(settings.log_level))
+    logging.captureWarnings(True)
     raise typer.Exit(run_worker(settings, PERIODIC_JOBS))
 
 

@@ -39,6 +39,7 @@ class Settings(DatabaseSettings):
     public_url: SecureUrl
     media_directory: Path
     cors_origins: Annotated[list[str], NoDecode] = []
+    trusted_proxies: Annotated[list[str], NoDecode] = ["127.0.0.1", "::1"]
     log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
 
     oidc_issuer: SecureUrl
@@ -51,6 +52,7 @@ class Settings(DatabaseSettings):
 
     sessions_per_minute: PositiveInt = 120
     visitor_messages_per_minute: PositiveInt = 60
+    visitor_uploads_per_minute: PositiveInt = 60
     agent_writes_per_minute: PositiveInt = 600
     visitor_upload_megabytes_per_day: PositiveInt = 500
     store_visitor_upload_megabytes_per_day: PositiveInt = 20 * 1024
@@ -61,9 +63,9 @@ class Settings(DatabaseSettings):
     def strip_trailing_slash(cls, url: str) -> str:
         return url.rstrip("/")
 
-    @field_validator("cors_origins", mode="before")
+    @field_validator("cors_origins", "trusted_proxies", mode="before")
     @classmethod
-    def split_origins(cls, origins: str | list[str]) -> list[str]:
-        if isinstance(origins, str):
-            origins = origins.replace(",", " ").split()
-        return [origin.rstrip("/") for origin in origins]
+    def split_list(cls, items: str | list[str]) -> list[str]:
+        if isinstance(items, str):
+            items = items.replace(",", " ").split()
+        return [item.rstrip("/") for item in items]

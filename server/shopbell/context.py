@@ -1,4 +1,4 @@
-"""The objects that live as long as an API process, and the dependencies that expose them."""
+"""The objects that live as long as a process, and the dependencies that expose them."""
 
 from collections.abc import AsyncIterator
 from dataclasses import dataclass
@@ -14,7 +14,10 @@ from shopbell.auth.tokens import TokenCodec
 from shopbell.clock import Clock
 from shopbell.config import Settings
 from shopbell.database import begin_transaction, create_database_engine
+from shopbell.media.pdfs import PdfReader
+from shopbell.media.processing import FileProcessor
 from shopbell.media.signing import MediaUrlSigner
+from shopbell.media.storage import MediaStorage
 from shopbell.rate_limit import RateLimiter
 from shopbell.realtime.hub import Hub
 
@@ -24,23 +27,30 @@ class AppContext:
     settings: Settings
     clock: Clock
     engine: AsyncEngine
+    file_processor: FileProcessor
     hub: Hub
     identity_provider: IdentityProviderClient
+    pdf_reader: PdfReader
     rate_limiter: RateLimiter
     signer: MediaUrlSigner
+    storage: MediaStorage
     tokens: TokenCodec
 
 
 def create_context(settings: Settings, clock: Clock) -> AppContext:
     tokens = TokenCodec(secret_key=settings.secret_key.get_secret_value(), clock=clock)
+    pdf_reader = PdfReader()
     return AppContext(
         settings=settings,
         clock=clock,
         engine=create_database_engine(settings),
+        file_processor=FileProcessor(pdf_reader),
         hub=Hub(),
         identity_provider=IdentityProviderClient(settings),
+        pdf_reader=pdf_reader,
         rate_limiter=RateLimiter(clock),
         signer=MediaUrlSigner(public_url=settings.public_url, tokens=tokens, clock=clock),
+        storage=MediaStorage(settings.media_directory),
         tokens=tokens,
     )
 

@@ -61,3 +61,23 @@ test('the widget page erases the customer’s data', async ({ page, store: { adm
   await expect(page.getByRole('button', { name: 'Start chat' })).toBeVisible();
   await expect(admin.findConversation('Maya Okafor')).rejects.toThrow('has no conversation');
 });
+
+test('the widget page sends a photo', async ({ page, store: { admin } }) => {
+  await page.locator('input[type=file]').setInputFiles('assets/icon.png');
+
+  await page.getByRole('button', { name: 'Send' }).click();
+
+  await expect(page.getByRole('img', { name: 'icon.png' })).toHaveJSProperty('complete', true);
+  const conversation = await admin.findConversation('Maya Okafor');
+  expect(conversation.last_message.attachment_kind).toBe('image');
+});
+
+test('the widget page links to a document from an agent', async ({ page, store: { admin } }) => {
+  const conversation = await admin.findConversation('Maya Okafor');
+  const attachment = await admin.uploadFile(new File(['Wash at 40°C.'], 'care guide.txt'));
+
+  await admin.sendMessage(conversation.id, null, { attachments: [attachment] });
+
+  const url = await page.getByRole('link', { name: 'care guide.txt' }).getAttribute('href');
+  expect(await (await fetch(url)).text()).toBe('Wash at 40°C.');
+});

@@ -5,7 +5,7 @@ import type { AxiosInstance } from 'axios';
 import { authorizeAccount } from '../identity/authorizeAccount';
 import type { Account } from '../identity/testLogins';
 import type { ClientConfig } from '../stack/clientConfig';
-import { createHttpClient } from './httpClient';
+import { createHttpClient, postFile } from './httpClient';
 import type { Schemas } from './schemas';
 
 /** Calls the API as a member of one store. */
@@ -68,9 +68,8 @@ export class AgentClient {
     return (await this.http.post<Schemas['MessageRead']>(url, form)).data;
   }
 
-  async uploadFile(file: File): Promise<Schemas['Attachment']> {
-    const url = `/media?store_id=${this.storeId}`;
-    return (await this.http.postForm<Schemas['Attachment']>(url, { file })).data;
+  uploadFile(file: File): Promise<Schemas['Attachment']> {
+    return postFile(this.http, `/media?store_id=${this.storeId}`, file);
   }
 
   async setAssignee(conversationId: string, assigneeId: string | null): Promise<void> {

@@ -1,6 +1,6 @@
 import type { AxiosInstance } from 'axios';
 
-import { createHttpClient } from './httpClient';
+import { createHttpClient, postFile } from './httpClient';
 import type { Schemas } from './schemas';
 
 export type Visitor = Schemas['VisitorSession'] &
@@ -54,8 +54,8 @@ export class WidgetApi {
     return (await this.http.get<Schemas['WidgetMessagePage']>('/widget/messages', config)).data;
   }
 
-  async uploadFile(file: File): Promise<Schemas['Attachment']> {
-    return (await this.http.postForm<Schemas['Attachment']>('/widget/media', { file })).data;
+  uploadFile(file: File): Promise<Schemas['Attachment']> {
+    return postFile(this.http, '/widget/media', file);
   }
 
   async markRead(messageId: string): Promise<void> {

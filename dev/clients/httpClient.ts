@@ -1,5 +1,7 @@
 import axios, { isAxiosError, type AxiosInstance } from 'axios';
 
+import type { Schemas } from './schemas';
+
 /** An axios instance whose errors name the request and include the response body. */
 export function createHttpClient(apiUrl: string, token?: string): AxiosInstance {
   const http = axios.create({
@@ -16,4 +18,14 @@ export function createHttpClient(apiUrl: string, token?: string): AxiosInstance 
     throw error;
   });
   return http;
+}
+
+export async function postFile(
+  http: AxiosInstance,
+  url: string,
+  file: File
+): Promise<Schemas['Attachment']> {
+  const form = new FormData();
+  form.append('file', file);
+  return (await http.post<Schemas['Attachment']>(url, form)).data;
 }

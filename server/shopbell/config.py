@@ -4,7 +4,15 @@ from pathlib import Path
 from typing import Annotated, Literal
 from urllib.parse import urlsplit
 
-from pydantic import AfterValidator, Field, PositiveInt, SecretStr, field_validator
+from pydantic import (
+    AfterValidator,
+    EmailStr,
+    Field,
+    PositiveInt,
+    SecretStr,
+    ValidationInfo,
+    field_validator,
+)
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 MEGABYTE = 1024 * 1024
@@ -48,7 +56,7 @@ class Settings(DatabaseSettings):
     oidc_trust_missing_email_verified: bool = False
 
     smtp_url: SecretStr | None = None
-    mail_from: str | None = None
+    mail_from: EmailStr | None = Field(default=None, validate_default=True)
 
     sessions_per_minute: PositiveInt = 120
     visitor_messages_per_minute: PositiveInt = 60
@@ -57,6 +65,26 @@ class Settings(DatabaseSettings):
     visitor_upload_megabytes_per_day: PositiveInt = 500
     store_visitor_upload_megabytes_per_day: PositiveInt = 20 * 1024
     quick_replies_per_agent: PositiveInt = 500
+
+    @field_validator("smtp_url")
+    @classmethod
+    def validate_smtp_url(cls, url: SecretStr | None) -> SecretStr | None:
+        if url is not None:
+            parts = urlsplit(url.get_secret_value())
+            try:
+                is_valid = parts.scheme in ("smtp", "smtps") and parts.hostname and parts.port != 0
+            except ValueError:
+                is_valid = False
+            if not is_valid:
+                raise ValueError("must be smtp[s]://[USER:PASSWORD@]HOST[:PORT], percent-encoded")
+        return url
+
+    @field_validator("mail_from")
+    @classmethod
+    def require_mail_from(cls, address: str | None, info: ValidationInfo) -> str | None:
+        if address is None and info.data.get("smtp_url"):
+            raise ValueError("is required when SMTP_URL is set")
+        return address
 
     @field_validator("public_url")
     @classmethod

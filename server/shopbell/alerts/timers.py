@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import Interval, literal, select, true, update
+from sqlalchemy import Interval, func, select, true, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -15,7 +15,6 @@ from shopbell.messages.models import Message
 from shopbell.stores.models import Membership, StoreSettings
 
 BATCH_SIZE = 100
-MINUTE = timedelta(minutes=1)
 
 
 @dataclass(frozen=True)
@@ -59,13 +58,15 @@ async def lock_due_conversations(
     session: AsyncSession, *, timer: Timer, now: datetime
 ) -> list[UUID]:
     """The due time is computed here and never stored, so changed minutes apply to waiting chats."""
+    # The arguments are years, months, weeks, days, hours and minutes.
+    limit = func.make_interval(0, 0, 0, 0, 0, timer.limit_minutes, type_=Interval)
     # LATERAL reads one range of the timer's partial index per store, and no timer that is not due.
     due_conversations = (
         select(Conversation.id)
         .where(
             Conversation.store_id == StoreSettings.store_id,
             ~timer.is_alert_raised,
-            timer.started_at <= now - literal(MINUTE, Interval) * timer.limit_minutes,
+            timer.started_at <= now - limit,
         )
         .order_by(timer.started_at)
         .limit(BATCH_SIZE)
@@ -111,7 +112,7 @@ async def build_alerts(
                 agent_id=active_assignee_id,
                 message_id=customer_message_id if timer.kind == AlertKind.AGENT_DELAY else None,
                 customer_message_count=conversation.customer_message_count,
-                minutes=(now - started_at) // MINUTE,
+                minutes=(now - started_at) // timedelta(minutes=1),
                 timer_started_at=started_at,
                 created_at=now,
             )

@@ -7,7 +7,6 @@ import unicodedata
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from functools import lru_cache
-from itertools import accumulate
 
 import regex
 
@@ -20,8 +19,10 @@ WORD_CHARACTER = rf"[[\p{{LC}}\p{{Lo}}\p{{N}}]--[{UNSPACED_CHARACTERS}]]"
 WORD_EXTENDER = r"[\p{M}\u00ad\u200c\u200d]"
 WORD = rf"{WORD_CHARACTER}++(?:{WORD_EXTENDER}++{WORD_CHARACTER}*+)*+"
 VISIBLE_GRAPHEME = r"(?![\s\p{Cc}\p{Default_Ignorable_Code_Point}])\X"
+# A subset of VISIBLE_GRAPHEME that is cheaper to match, for text with one token per character.
+COMMON_IDEOGRAPH = r"[\u4e00-\u9fff]\p{M}*+"
 
-TOKEN_PATTERN = regex.compile(f"({WORD}|{VISIBLE_GRAPHEME})", regex.VERSION1)
+TOKEN_PATTERN = regex.compile(f"({COMMON_IDEOGRAPH}|{WORD}|{VISIBLE_GRAPHEME})", regex.VERSION1)
 IGNORED_PATTERN = regex.compile(r"[\p{Default_Ignorable_Code_Point}\p{Emoji_Modifier}]")
 APOSTROPHE_PATTERN = regex.compile(r"[\u2018\u2019\u02bc\u00b4`]")
 # Commas and semicolons (ASCII, full-width, ideographic, Arabic), tabs and line breaks.
@@ -39,23 +40,23 @@ class KeywordMatches:
 def match_keywords(keywords: Sequence[str], text: str) -> KeywordMatches:
     if not keywords:
         return KeywordMatches(keywords=[], ranges=[])
-    keywords_by_first_token = index_keywords(tuple(keywords))
+    by_first_token = index_keywords(tuple(keywords))
     # Gaps and tokens alternate, so token `index` is part `2 * index + 1`.
     parts = TOKEN_PATTERN.split(text)
-    part_ends = list(accumulate(map(len, parts)))
     tokens = normalize_tokens(parts[1::2])
 
     matched_keywords = set()
-    ranges = []
-    for index, token in enumerate(tokens):
-        for keyword, keyword_tokens in keywords_by_first_token.get(token, ()):
+    part_ranges = []
+    start_indexes = [index for index, token in enumerate(tokens) if token in by_first_token]
+    for index in start_indexes:
+        for keyword, keyword_tokens in by_first_token[tokens[index]]:
             end_index = index + len(keyword_tokens)
             if tokens[index:end_index] == keyword_tokens:
                 matched_keywords.add(keyword)
-                ranges.append((part_ends[2 * index], part_ends[2 * end_index - 1]))
+                part_ranges.append((2 * index + 1, 2 * end_index))
     return KeywordMatches(
         keywords=[keyword for keyword in keywords if keyword in matched_keywords],
-        ranges=merge_ranges(ranges),
+        ranges=convert_to_offsets(merge_ranges(part_ranges), parts),
     )
 
 
@@ -71,11 +72,11 @@ def clean_keywords(entries: Iterable[str]) -> list[str]:
 
 @lru_cache(maxsize=1024)
 def index_keywords(keywords: tuple[str, ...]) -> dict[str, list[tuple[str, list[str]]]]:
-    keywords_by_first_token: dict[str, list[tuple[str, list[str]]]] = {}
+    by_first_token: dict[str, list[tuple[str, list[str]]]] = {}
     for keyword in keywords:
         if tokens := tokenize_keyword(keyword):
-            keywords_by_first_token.setdefault(tokens[0], []).append((keyword, tokens))
-    return keywords_by_first_token
+            by_first_token.setdefault(tokens[0], []).append((keyword, tokens))
+    return by_first_token
 
 
 def tokenize_keyword(keyword: str) -> list[str]:
@@ -101,3 +102,17 @@ def merge_ranges(ranges: list[tuple[int, int]]) -> list[tuple[int, int]]:
         else:
             merged.append((start, end))
     return merged
+
+
+def convert_to_offsets(
+    part_ranges: list[tuple[int, int]], parts: list[str]
+) -> list[tuple[int, int]]:
+    """`part_ranges` are sorted, disjoint slices of `parts`."""
+    ranges = []
+    end = previous_end_index = 0
+    for start_index, end_index in part_ranges:
+        start = end + len("".join(parts[previous_end_index:start_index]))
+        end = start + len("".join(parts[start_index:end_index]))
+        ranges.append((start, end))
+        previous_end_index = end_index
+    return merge_ranges(ranges)

@@ -7,18 +7,30 @@ from threading import Event, Thread
 
 from anyio.from_thread import start_blocking_portal
 from celery import Celery, signals
+from kombu import Connection
+from kombu.transport.sqlalchemy import Transport
+from sqlalchemy import make_url
 
 from shopbell.clock import Clock
 from shopbell.config import Settings
 from shopbell.context import AppContext, create_context
-from shopbell.database import begin_transaction, build_sqlalchemy_url
+from shopbell.database import begin_transaction
 from shopbell.health.service import record_job_run
 from shopbell.jobs import PeriodicJob
 from shopbell.scheduler import RUN_JOB_TASK_NAME, run_scheduler
 
 JOB_TIMEOUT_SECONDS = 600
+POLLING_INTERVAL_SECONDS = 0.5
 
 logger = logging.getLogger(__name__)
+
+
+class BrokerTransport(Transport):
+    """The SQLAlchemy transport with a short poll. Its `polling_interval` option crashes it."""
+
+    def drain_events(self, connection: Connection, **options: object) -> None:
+        # Celery checks for a shutdown signal only between two calls.
+        super().drain_events(connection, timeout=POLLING_INTERVAL_SECONDS)
 
 
 class JobRunner:
@@ -45,11 +57,13 @@ class JobRunner:
 
 
 def create_celery(settings: Settings) -> Celery:
-    url = build_sqlalchemy_url(settings.database_url).render_as_string(hide_password=False)
-    celery = Celery("shopbell", broker=f"sqla+{url}")
+    # Celery reads a "+" in the scheme as a transport name. psycopg is SQLAlchemy's default driver.
+    url = make_url(settings.database_url).set(drivername="postgresql")
+    celery = Celery("shopbell", broker=url.render_as_string(hide_password=False))
     celery.conf.update(
         broker_connection_max_retries=None,
         broker_connection_retry_on_startup=True,
+        broker_transport="shopbell.worker:BrokerTransport",
         broker_transport_options={"pool_pre_ping": True, "connect_args": {"connect_timeout": 5}},
         task_ignore_result=True,
         worker_enable_remote_control=False,
@@ -69,6 +83,7 @@ def run_worker(settings: Settings, jobs: Sequence[PeriodicJob]) -> int:
     scheduler = Thread(target=run_scheduler, args=(celery, jobs, stop_event), daemon=True)
     # Celery leaves logging alone if this signal has a receiver.
     signals.setup_logging.connect(lambda **_: None, weak=False)
+    signals.worker_shutting_down.connect(lambda **_: stop_event.set(), weak=False)
 
     # One event loop and one connection pool serve every run, so an idle tick opens no connection.
     with start_blocking_portal() as portal:
@@ -83,8 +98,8 @@ def run_worker(settings: Settings, jobs: Sequence[PeriodicJob]) -> int:
         logger.info("The worker started with job_count=%d", len(jobs))
         try:
             worker.start()
+            return 0 if stop_event.is_set() else 1
         finally:
             stop_event.set()
             # Cancelled jobs roll back. Their work is still due at the next start.
             portal.call(portal.stop, True)
-    return worker.exitcode or 0

@@ -28,7 +28,9 @@ logger = logging.getLogger(__name__)
 class BrokerTransport(Transport):
     """The SQLAlchemy transport with a short poll. Its `polling_interval` option crashes it."""
 
-    def drain_events(self, connection: Connection, **options: object) -> None:
+    def drain_events(
+        self, connection: Connection, timeout: float | None = None, **options: object
+    ) -> None:
         # Celery checks for a shutdown signal only between two calls.
         super().drain_events(connection, timeout=POLLING_INTERVAL_SECONDS)
 

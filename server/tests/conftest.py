@@ -70,7 +70,17 @@ async def visitor(server, store_id):
 
 
 @pytest.fixture
+async def anonymous(server):
+    return await server.create_client()
+
+
+@pytest.fixture
 async def conversation_id(agent, visitor):
     """An unassigned conversation with one message from `visitor`."""
     await visitor.send_message("Where is my order?")
     return (await agent.fetch_inbox())[0]["id"]
+
+
+@pytest.fixture
+async def agent_message(agent, conversation_id):
+    return await agent.send_message(conversation_id, "It ships today")

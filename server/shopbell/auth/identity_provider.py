@@ -52,10 +52,11 @@ class IdentityProviderClient:
             tokens = await self._oauth_client.fetch_access_token(
                 code=form.code, code_verifier=form.code_verifier, redirect_uri=form.redirect_uri
             )
-            claims = await self._validate_id_token(tokens.get("id_token", ""), nonce=form.nonce)
+            claims = await self._validate_id_token(tokens.get("id_token") or "", nonce=form.nonce)
             if "email" not in claims:
                 claims = await self._fetch_user_info(tokens, subject=claims["sub"]) | claims
-        except (httpx2.HTTPError, jwt.PyJWKClientConnectionError) as error:
+        # Authlib raises ValueError for a response that is not JSON, such as a maintenance page.
+        except (httpx2.HTTPError, jwt.PyJWKClientConnectionError, ValueError) as error:
             raise ServiceUnavailableError(
                 "identity_provider_unavailable",
                 f"oidc_issuer={self._settings.oidc_issuer} is unavailable",
@@ -105,6 +106,7 @@ class IdentityProviderClient:
             "email_verified", self._settings.oidc_trust_missing_email_verified
         )
         display_name = str(clean_text(claims.get("name") or "")) or email.partition("@")[0]
+        picture = str(clean_text(claims.get("picture")))
         return Identity(
             issuer=claims["iss"],
             subject=claims["sub"],
@@ -112,5 +114,5 @@ class IdentityProviderClient:
             # Some providers send this claim as a string.
             is_email_verified=email_verified in (True, "true"),
             display_name=display_name[:MAX_DISPLAY_NAME_LENGTH],
-            avatar_url=claims.get("picture"),
+            avatar_url=picture if picture.startswith("https://") else None,
         )

@@ -46,12 +46,17 @@ async def refresh_session(
     session: AsyncSession, *, refresh_token: str, tokens: TokenCodec, now: datetime
 ) -> TokenPair | None:
     """Rotate `refresh_token`. Return None if it is rejected, which may also end its session."""
-    stored_token = await session.get(RefreshToken, hash_token(refresh_token))
-    if stored_token is None:
-        return None
+    token_hash = hash_token(refresh_token)
     # The row lock serializes concurrent rotations of one session.
-    agent_session = await session.get(AgentSession, stored_token.session_id, with_for_update=True)
-    if agent_session is None:
+    agent_session = await session.scalar(
+        select(AgentSession)
+        .join(RefreshToken)
+        .where(RefreshToken.token_hash == token_hash)
+        .with_for_update(of=AgentSession)
+    )
+    # The token is read after the lock is granted, because another rotation may have replaced it.
+    stored_token = await session.get(RefreshToken, token_hash)
+    if agent_session is None or stored_token is None:
         return None
 
     is_reused = stored_token.generation < agent_session.token_generation - 1

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from pydantic import AwareDatetime, BaseModel, NonNegativeInt
+from pydantic import BaseModel, NonNegativeInt
 from sqlalchemy import ColumnElement, Select, func, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
@@ -20,6 +20,7 @@ from shopbell.conversations.schemas import (
     InboxSort,
 )
 from shopbell.errors import InvalidInputError
+from shopbell.schemas import Timestamp
 from shopbell.stores.models import Membership
 
 READ_MESSAGE_COUNT = func.coalesce(ReadState.read_message_count, 0)
@@ -56,7 +57,7 @@ SEGMENTS_BY_SORT: dict[InboxSort, list[Segment]] = {
 
 class Cursor(BaseModel):
     segment_index: NonNegativeInt
-    time: AwareDatetime
+    time: Timestamp
     id: UUID
 
 

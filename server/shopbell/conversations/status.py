@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shopbell.auth.access import Principal
+from shopbell.conversations.assignment import release_revoked_assignee
 from shopbell.conversations.models import Conversation, ConversationStatus
 from shopbell.conversations.schemas import StatusUpdate
 from shopbell.conversations.service import lock_conversation
@@ -46,6 +47,8 @@ async def update_status(
             "unanswered_customer_message", f"status={form.status} requires an agent's reply"
         )
 
+    if not is_closing:
+        await release_revoked_assignee(session, conversation=conversation)
     apply_status(conversation, form.status, now)
     append_activity(
         session,

@@ -19,6 +19,12 @@ from shopbell.messages.timeline import record_message_change
 EDIT_WINDOW = timedelta(hours=24)
 MAX_PINNED_MESSAGES = 20
 MAX_REACTIONS_PER_AGENT = 20
+VARIATION_SELECTOR = "\N{VARIATION SELECTOR-16}"
+QUALIFIED_EMOJI = {
+    emoji.replace(VARIATION_SELECTOR, ""): emoji
+    for emoji, properties in emoji_data.EMOJI_DATA.items()
+    if properties["status"] == emoji_data.STATUS["fully_qualified"]
+}
 
 
 async def edit_message(
@@ -145,10 +151,11 @@ async def lock_message(
 
 
 def normalize_emoji(emoji: str) -> str:
-    """Return the fully qualified form, so that a missing variation selector is the same emoji."""
-    if not emoji_data.is_emoji(emoji):
+    """Return the fully qualified form: keyboards both omit and add variation selectors."""
+    qualified_emoji = QUALIFIED_EMOJI.get(emoji.replace(VARIATION_SELECTOR, ""))
+    if qualified_emoji is None:
         raise InvalidInputError("invalid_emoji", "emoji must be exactly one Unicode emoji")
-    return emoji_data.emojize(emoji_data.demojize(emoji))
+    return qualified_emoji
 
 
 def require_own_message(principal: Principal, message: Message) -> None:

@@ -23,6 +23,8 @@ def append_message(
     message.store_id = conversation.store_id
     message.conversation_id = conversation.id
     message.sequence = conversation.last_sequence
+    # An unset relationship would be lazy-loaded if the message is serialized after a flush.
+    message.reactions = []
     # `now` was read before the lock was granted, so it can precede the previous message.
     message.created_at = max(now, conversation.last_message_at)
 

@@ -54,7 +54,7 @@ async def serve_socket(
     try:
         async with asyncio.TaskGroup() as tasks:
             reader = tasks.create_task(
-                close_on_exit(subscriber, read_frames(websocket, context, subscriber, handler))
+                close_on_exit(subscriber, read_frames(websocket, context, claims, handler))
             )
             writer = tasks.create_task(
                 close_on_exit(subscriber, write_frames(websocket, subscriber))
@@ -78,12 +78,13 @@ def get_handshake_token(websocket: WebSocket) -> str | None:
 
 
 async def read_frames(
-    websocket: WebSocket, context: AppContext, subscriber: Subscriber, handler: SocketHandler
+    websocket: WebSocket, context: AppContext, claims: TokenClaims, handler: SocketHandler
 ) -> None:
     await handler.handle_open()
     while (message := await websocket.receive())["type"] == "websocket.receive":
+        # The limit is per session or visitor, so opening more sockets does not raise it.
         context.rate_limiter.count_request(
-            limit_name="frames_per_minute", limit=MAX_FRAMES_PER_MINUTE, key=id(subscriber)
+            limit_name="frames_per_minute", limit=MAX_FRAMES_PER_MINUTE, key=claims.subject_id
         )
         await handler.handle_frame(message.get("text") or message.get("bytes") or "")
 

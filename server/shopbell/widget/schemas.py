@@ -4,13 +4,13 @@ from datetime import datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import AwareDatetime, BeforeValidator, Field
+from pydantic import BeforeValidator, Field
 
 from shopbell.media.schemas import Attachment, AttachmentReference
 from shopbell.messages.models import SenderType
 from shopbell.messages.schemas import MessageText
 from shopbell.realtime.schemas import PingCommand
-from shopbell.schemas import Cleaned, Email, Schema, clean_text
+from shopbell.schemas import Cleaned, Email, Schema, Timestamp, clean_text
 
 WidgetMessageEventType = Literal["message.created", "message.updated"]
 
@@ -37,7 +37,7 @@ class InboundMessage(Schema):
     page_url: Annotated[PageUrl | None, BlankAsNone] = None
     text: MessageText | None = None
     attachments: list[AttachmentReference] = Field(default_factory=list)
-    sent_at: AwareDatetime
+    sent_at: Timestamp
     client_id: UUID | None = None
     """Makes a retry return the original message."""
 

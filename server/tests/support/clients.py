@@ -10,6 +10,10 @@ from tests.support.sockets import SocketClient
 from tests.support.waiting import TIMEOUT_SECONDS
 
 
+def get_error(response):
+    return response.status_code, response.json().get("code")
+
+
 class ApiClient(httpx2.AsyncClient):
     def __init__(self, server):
         # Without verify=False each client loads the CA bundle, which plain HTTP does not use.
@@ -41,6 +45,8 @@ class AgentClient(ApiClient):
         socket = await self.open_socket("/ws", topic=get_session_topic(self.session_id))
         await socket.send_command("subscribe", store_id=self.store_id)
         await socket.receive_event("subscribed")
+        # Events of earlier requests may still be in transit.
+        await socket.receive_pending_events()
         return socket
 
     async def post_message(self, conversation_id, body="Hello from the store", **fields):
@@ -52,6 +58,18 @@ class AgentClient(ApiClient):
 
     async def fetch_json(self, path, **query):
         return (await self.get(path, params=query)).raise_for_status().json()
+
+    async def update_status(self, conversation_id, status, **fields):
+        path = f"/conversations/{conversation_id}/status"
+        return await self.put(path, json={"status": status, **fields})
+
+    async def update_assignee(self, conversation_id, assignee_id, **fields):
+        path = f"/conversations/{conversation_id}/assignee"
+        return await self.put(path, json={"assignee_id": assignee_id, **fields})
+
+    async def mark_read(self, conversation_id, sequence):
+        path = f"/conversations/{conversation_id}/read-state"
+        return await self.put(path, json={"sequence": sequence})
 
     async def fetch_inbox(self, **query):
         return (await self.fetch_json(f"/stores/{self.store_id}/conversations", **query))["items"]
@@ -74,6 +92,7 @@ class VisitorClient(ApiClient):
     async def subscribe(self):
         socket = await self.open_socket("/widget/ws", topic=get_visitor_topic(self.visitor_ref))
         await socket.receive_event("ready")
+        await socket.receive_pending_events()
         return socket
 
     async def post_message(self, text="Hello from a customer", **fields):

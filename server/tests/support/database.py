@@ -3,7 +3,7 @@ from contextlib import contextmanager
 from uuid import uuid4
 
 import psycopg
-from sqlalchemy import make_url
+from sqlalchemy import event, make_url
 
 from shopbell.migrate import upgrade_database
 
@@ -42,6 +42,21 @@ def truncate_tables(database_url):
             f"deleted_{name} AS (DELETE FROM {name})" for name in list_table_names(connection)
         ]
         connection.execute(f"WITH {', '.join(deletions)} SELECT")
+
+
+@contextmanager
+def record_statements(engine):
+    """Yield a list that collects the SQL that `engine` executes. The Engine class means all."""
+    statements = []
+
+    def record_statement(connection, cursor, statement, *arguments):
+        statements.append(statement)
+
+    event.listen(engine, "before_cursor_execute", record_statement)
+    try:
+        yield statements
+    finally:
+        event.remove(engine, "before_cursor_execute", record_statement)
 
 
 def dump_tables(database_url):

@@ -115,17 +115,21 @@ class UvicornServer(uvicorn.Server):
 
 
 @asynccontextmanager
-async def run_api_server(settings, clock):
-    app = create_app(settings, clock)
+async def serve_app(app):
+    """Serve `app` on a free loopback port and yield its URL."""
     server = UvicornServer(uvicorn.Config(app, port=0, log_config=None))
     task = asyncio.create_task(server.serve())
     try:
-        await wait_until(lambda: server.started and app.state.context.hub.is_listening)
-        port = server.servers[0].sockets[0].getsockname()[1]
-        async with AsyncExitStack() as resources:
-            yield ApiServer(
-                url=f"http://127.0.0.1:{port}", context=app.state.context, resources=resources
-            )
+        await wait_until(lambda: server.started)
+        yield f"http://127.0.0.1:{server.servers[0].sockets[0].getsockname()[1]}"
     finally:
         server.stop_event.set()
         await task
+
+
+@asynccontextmanager
+async def run_api_server(settings, clock):
+    app = create_app(settings, clock)
+    async with serve_app(app) as url, AsyncExitStack() as resources:
+        await wait_until(lambda: app.state.context.hub.is_listening)
+        yield ApiServer(url=url, context=app.state.context, resources=resources)

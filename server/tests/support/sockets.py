@@ -1,5 +1,6 @@
 import asyncio
 import json
+from uuid import uuid4
 
 from pydantic import BaseModel
 
@@ -8,7 +9,7 @@ from tests.support.waiting import TIMEOUT_SECONDS
 
 
 class MarkerEvent(BaseModel):
-    type: str = "test.marker"
+    type: str
 
 
 class SocketClient:
@@ -25,7 +26,10 @@ class SocketClient:
         events = []
         async with asyncio.timeout(TIMEOUT_SECONDS):
             while not events or events[-1]["type"] != event_type:
-                events.append(json.loads(await self.connection.recv()))
+                event = json.loads(await self.connection.recv())
+                # The sockets of one session also receive each other's markers.
+                if event["type"] == event_type or not event["type"].startswith("marker."):
+                    events.append(event)
         return events
 
     async def receive_event(self, event_type):
@@ -34,9 +38,10 @@ class SocketClient:
     async def receive_pending_events(self):
         """Return the unread events of every transaction that has committed so far."""
         # Delivery follows commit order, so the marker arrives after all of them.
+        marker = MarkerEvent(type=f"marker.{uuid4()}")
         async with self.server.begin_transaction() as session:
-            publish_event(session, self.topic, MarkerEvent())
-        return (await self.receive_until(MarkerEvent().type))[:-1]
+            publish_event(session, self.topic, marker)
+        return (await self.receive_until(marker.type))[:-1]
 
     async def wait_for_close_code(self):
         await asyncio.wait_for(self.connection.wait_closed(), TIMEOUT_SECONDS)

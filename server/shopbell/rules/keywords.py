@@ -5,7 +5,7 @@ Keywords and text are split into the same tokens, and a keyword matches a run of
 
 import unicodedata
 from collections.abc import Iterable, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from functools import lru_cache
 
 import regex
@@ -19,10 +19,10 @@ WORD_CHARACTER = rf"[[\p{{LC}}\p{{Lo}}\p{{N}}]--[{UNSPACED_CHARACTERS}]]"
 WORD_EXTENDER = r"[\p{M}\u00ad\u200c\u200d]"
 WORD = rf"{WORD_CHARACTER}++(?:{WORD_EXTENDER}++{WORD_CHARACTER}*+)*+"
 VISIBLE_GRAPHEME = r"(?![\s\p{Cc}\p{Default_Ignorable_Code_Point}])\X"
-# A subset of VISIBLE_GRAPHEME that is cheaper to match, for text with one token per character.
-COMMON_IDEOGRAPH = r"[\u4e00-\u9fff]\p{M}*+"
+# Common Thai, kana and Han characters. Matching them without \X takes a third less time.
+UNSPACED_LETTER = r"[\u0e01-\u0e2e\u3041-\u3096\u30a1-\u30fa\u4e00-\u9fff]\p{M}*+"
 
-TOKEN_PATTERN = regex.compile(f"({COMMON_IDEOGRAPH}|{WORD}|{VISIBLE_GRAPHEME})", regex.VERSION1)
+TOKEN_PATTERN = regex.compile(f"({UNSPACED_LETTER}|{WORD}|{VISIBLE_GRAPHEME})", regex.VERSION1)
 IGNORED_PATTERN = regex.compile(r"[\p{Default_Ignorable_Code_Point}\p{Emoji_Modifier}]")
 APOSTROPHE_PATTERN = regex.compile(r"[\u2018\u2019\u02bc\u00b4`]")
 # Commas and semicolons (ASCII, full-width, ideographic, Arabic), tabs and line breaks.
@@ -37,23 +37,33 @@ class KeywordMatches:
     """Sorted, disjoint (start, end) code point offsets into the text."""
 
 
+@dataclass(slots=True)
+class TrieNode:
+    children: dict[str | None, "TrieNode"] = field(default_factory=dict)
+    """By next token."""
+    keywords: list[str] = field(default_factory=list)
+    """The keywords whose last token leads to this node."""
+
+
 def match_keywords(keywords: Sequence[str], text: str) -> KeywordMatches:
     if not keywords:
         return KeywordMatches(keywords=[], ranges=[])
-    by_first_token = index_keywords(tuple(keywords))
+    root = build_keyword_trie(tuple(keywords))
     # Gaps and tokens alternate, so token `index` is part `2 * index + 1`.
     parts = TOKEN_PATTERN.split(text)
-    tokens = normalize_tokens(parts[1::2])
+    # No keyword contains the final None, so every walk of the trie ends at or before it.
+    tokens = [*normalize_tokens(parts[1::2]), None]
 
     matched_keywords = set()
     part_ranges = []
-    start_indexes = [index for index, token in enumerate(tokens) if token in by_first_token]
-    for index in start_indexes:
-        for keyword, keyword_tokens in by_first_token[tokens[index]]:
-            end_index = index + len(keyword_tokens)
-            if tokens[index:end_index] == keyword_tokens:
-                matched_keywords.add(keyword)
-                part_ranges.append((2 * index + 1, 2 * end_index))
+    for start_index in [index for index, token in enumerate(tokens) if token in root.children]:
+        node, end_index = root, start_index
+        while tokens[end_index] in node.children:
+            node = node.children[tokens[end_index]]
+            end_index += 1
+            if node.keywords:
+                matched_keywords.update(node.keywords)
+                part_ranges.append((2 * start_index + 1, 2 * end_index))
     return KeywordMatches(
         keywords=[keyword for keyword in keywords if keyword in matched_keywords],
         ranges=convert_to_offsets(merge_ranges(part_ranges), parts),
@@ -70,13 +80,15 @@ def clean_keywords(entries: Iterable[str]) -> list[str]:
     return list(keywords_by_tokens.values())
 
 
-@lru_cache(maxsize=1024)
-def index_keywords(keywords: tuple[str, ...]) -> dict[str, list[tuple[str, list[str]]]]:
-    by_first_token: dict[str, list[tuple[str, list[str]]]] = {}
+@lru_cache(maxsize=256)
+def build_keyword_trie(keywords: tuple[str, ...]) -> TrieNode:
+    root = TrieNode()
     for keyword in keywords:
-        if tokens := tokenize_keyword(keyword):
-            by_first_token.setdefault(tokens[0], []).append((keyword, tokens))
-    return by_first_token
+        node = root
+        for token in tokenize_keyword(keyword):
+            node = node.children.setdefault(token, TrieNode())
+        node.keywords.append(keyword)
+    return root
 
 
 def tokenize_keyword(keyword: str) -> list[str]:

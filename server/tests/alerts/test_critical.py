@@ -1,5 +1,8 @@
 from uuid import uuid4
 
+import pytest
+from sqlalchemy import event
+
 from tests.support.rules import assign_conversation, fetch_alerts, receive_events_of_type
 
 
@@ -91,3 +94,24 @@ async def test_event_reaches_only_recipients(agent, colleague, visitor, conversa
 
     counts = [len(await receive_events_of_type(socket, "alert.created")) for socket in sockets]
     assert counts == [1, 0]
+
+
+@pytest.mark.parametrize("text", ["Any news?", "refund"])
+async def test_query_count_does_not_grow_with_the_team(
+    server, store_id, visitor, conversation_id, text
+):
+    statements = []
+    event.listen(
+        server.context.engine.sync_engine,
+        "before_cursor_execute",
+        lambda connection, cursor, statement, *_: statements.append(statement),
+    )
+    await visitor.send_message(text)
+    small_team_query_count = len(statements)
+    for _ in range(10):
+        await server.create_agent(store_id)
+    statements.clear()
+
+    await visitor.send_message(text)
+
+    assert len(statements) == small_team_query_count

@@ -126,3 +126,12 @@ async def test_alert_is_not_mailed_after_revocation(
     await run_mail_jobs(minutes=2)
 
     assert smtp_server.messages == []
+
+
+async def test_alert_of_an_erased_customer_is_not_mailed(visitor, smtp_server, run_mail_jobs):
+    await visitor.send_message("refund")
+    (await visitor.delete("/widget/customer")).raise_for_status()
+
+    await run_mail_jobs(minutes=2)
+
+    assert smtp_server.messages == []

@@ -3,7 +3,7 @@
 import base64
 from uuid import UUID
 
-from pydantic import AwareDatetime, BaseModel
+from pydantic import BaseModel
 from sqlalchemy import ColumnElement, func, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import raiseload
@@ -16,6 +16,7 @@ from shopbell.customers.models import Customer
 from shopbell.errors import InvalidInputError
 from shopbell.messages.models import Message
 from shopbell.messages.timeline import build_preview
+from shopbell.schemas import Timestamp
 from shopbell.stores.models import Membership
 
 SELECT_ALERTS = (
@@ -29,7 +30,7 @@ SELECT_ALERTS = (
 
 
 class Cursor(BaseModel):
-    created_at: AwareDatetime
+    created_at: Timestamp
     id: UUID
 
 

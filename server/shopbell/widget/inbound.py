@@ -30,8 +30,6 @@ async def receive_customer_message(
         sender_type=SenderType.CUSTOMER,
         body=form.text or None,
         sent_at=form.sent_at,
-        # An unset collection would be lazy-loaded once an alert has flushed the message.
-        reactions=[],
     )
     if original := await find_original_message(
         session, conversation_id=conversation.id, message=message

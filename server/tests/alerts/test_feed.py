@@ -1,3 +1,7 @@
+import base64
+import json
+from uuid import uuid4
+
 import pytest
 
 from tests.support.rules import (
@@ -53,6 +57,13 @@ async def test_invalid_cursor_is_rejected(agent, store_id):
     response = await agent.get(f"/stores/{store_id}/alerts", params={"cursor": "é"})
 
     assert (response.status_code, response.json()["code"]) == (422, "invalid_cursor")
+
+
+async def test_cursor_with_an_offset_that_postgresql_rejects_is_converted(agent, alerts):
+    position = {"created_at": "2028-01-01T00:00:00+23:00", "id": str(uuid4())}
+    cursor = base64.urlsafe_b64encode(json.dumps(position).encode()).decode()
+
+    assert (await fetch_alert_page(agent, cursor=cursor))["items"] == alerts
 
 
 async def test_feed_has_only_the_requested_store(server, agent, alerts):

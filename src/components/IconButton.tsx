@@ -9,7 +9,7 @@ interface IconButtonProps {
   icon: LucideIcon;
   label: string;
   onPress: () => void;
-  variant?: 'plain' | 'outlined' | 'primary';
+  variant?: 'plain' | 'outlined' | 'primary' | 'warning';
   color?: ColorName;
   isFilled?: boolean;
   isDisabled?: boolean;
@@ -20,7 +20,7 @@ export function IconButton({
   label,
   onPress,
   variant = 'plain',
-  color = variant === 'primary' ? 'onAccent' : 'textSecondary',
+  color = variant === 'primary' || variant === 'warning' ? 'onAccent' : 'textSecondary',
   isFilled,
   isDisabled = false,
 }: IconButtonProps) {
@@ -49,6 +49,7 @@ const useStyles = createThemedStyles(colors =>
     plain: {},
     outlined: { backgroundColor: colors.surface, borderColor: colors.border, borderWidth: 1 },
     primary: { backgroundColor: colors.accent },
+    warning: { backgroundColor: colors.warning },
     disabled: { backgroundColor: colors.surfaceRaised },
   })
 );

@@ -1,6 +1,6 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
@@ -26,6 +26,7 @@ export function useSheet(): SheetController {
   const deferredAction = useRef<(() => void) | null>(null);
   const [actions] = useState(() => ({
     open: () => {
+      Keyboard.dismiss();
       setIsVisible(true);
     },
     close: () => {
@@ -42,6 +43,27 @@ export function useSheet(): SheetController {
     },
   }));
   return { isVisible, ...actions };
+}
+
+export interface ItemSheetController<Item> extends SheetController {
+  /** Stays set after the sheet closes, so that its content remains during the animation. */
+  item: Item | null;
+  openWithItem: (item: Item) => void;
+}
+
+/** For a sheet that is about one of several items. */
+export function useItemSheet<Item>(): ItemSheetController<Item> {
+  const controller = useSheet();
+  const [item, setItem] = useState<Item | null>(null);
+  const { open } = controller;
+  const openWithItem = useCallback(
+    (nextItem: Item) => {
+      setItem(nextItem);
+      open();
+    },
+    [open]
+  );
+  return { ...controller, item, openWithItem };
 }
 
 interface SheetProps {

@@ -1,0 +1,5 @@
+import type { NotificationServices } from '../../../src/native/notificationServices';
+
+export function createBrowserNotificationServices(): NotificationServices {
+  return {};
+}

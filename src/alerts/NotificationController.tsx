@@ -1,0 +1,3 @@
+export function NotificationController() {
+  return null;
+}

@@ -1,0 +1,5 @@
+export function useAlertsSubscription(_storeId: string): void {}
+
+export function useUnreadAlertCount(): number {
+  return 0;
+}

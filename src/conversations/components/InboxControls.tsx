@@ -1,0 +1,81 @@
+import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip } from '../../components/Chip';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { Sheet, useSheet } from '../../components/Sheet';
+import { selectInboxView } from '../../preferences/preferencesSlice';
+import { useAppDispatch, useAppSelector } from '../../state/hooks';
+import { spacing } from '../../theme';
+import { selectMyUnreadConversationCount } from '../conversationSelectors';
+import { changeInboxView } from '../inboxThunks';
+import type { InboxSort } from '../inboxView';
+
+const SORTS: InboxSort[] = ['newest', 'latest', 'oldest', 'longest_waiting'];
+
+export function InboxControls() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const view = useAppSelector(selectInboxView);
+  const count = useAppSelector(selectMyUnreadConversationCount);
+  const sortSheet = useSheet();
+  return (
+    <View style={styles.controls}>
+      <SegmentedControl
+        onSelect={scope => dispatch(changeInboxView({ scope }))}
+        segments={[
+          {
+            value: 'mine',
+            label: t('inbox.mine'),
+            count,
+            accessibilityLabel: count > 0 ? t('inbox.mineLabel', { count }) : undefined,
+          },
+          { value: 'all', label: t('inbox.all') },
+        ]}
+        selectedValue={view.scope}
+        style={styles.scope}
+      />
+      <Chip
+        isChecked={view.unread}
+        label={t('inbox.unread')}
+        onPress={() => dispatch(changeInboxView({ unread: !view.unread }))}
+      />
+      <Chip
+        accessibilityLabel={t('inbox.sort.label', { name: t(`inbox.sort.${view.sort}.name`) })}
+        icon={ArrowDownUp}
+        label={t(`inbox.sort.${view.sort}.chip`)}
+        onPress={sortSheet.open}
+      />
+      <Sheet controller={sortSheet} title={t('inbox.sort.title')}>
+        <ListGroup>
+          {SORTS.map(sort => (
+            <ListRow
+              description={t(`inbox.sort.${sort}.description`)}
+              isSelected={sort === view.sort}
+              key={sort}
+              onPress={() => {
+                dispatch(changeInboxView({ sort }));
+                sortSheet.close();
+              }}
+              title={t(`inbox.sort.${sort}.name`)}
+            />
+          ))}
+        </ListGroup>
+      </Sheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 6,
+    paddingBottom: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
+  scope: { flexGrow: 1 },
+});

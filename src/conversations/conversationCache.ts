@@ -1,0 +1,46 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import type { RootState } from '../state/store';
+import { selectInboxIds } from './conversationSelectors';
+import type { ConversationsState } from './conversationsSlice';
+import { compareSortKeys, getSortKey } from './inboxView';
+
+const MAX_VIEW_ROWS = 100;
+const MAX_NEWEST_ROWS = 100;
+
+export type ConversationCache = Pick<
+  ConversationsState,
+  'byId' | 'readCountById' | 'pendingReadById' | 'erasureCheckedAt'
+>;
+
+/** Keeps the top of the current view, the newest chats, and every chat that the agent works on. */
+export const buildConversationCache = createSelector(
+  [
+    (state: RootState) => state.conversations,
+    selectInboxIds,
+    (state: RootState) => state.threads.byConversationId,
+    (state: RootState) => state.outbox.items,
+    (state: RootState) => state.drafts,
+  ],
+  (conversations, inboxIds, threads, outboxItems, drafts): ConversationCache => {
+    const { byId, readCountById, pendingReadById, erasureCheckedAt } = conversations;
+    const newestKeys = Object.values(byId)
+      .map(conversation => getSortKey('newest', conversation))
+      .sort(compareSortKeys);
+    const keptIds = new Set([
+      ...inboxIds.slice(0, MAX_VIEW_ROWS),
+      ...newestKeys.slice(0, MAX_NEWEST_ROWS).map(({ id }) => id),
+      ...Object.keys(threads),
+      ...outboxItems.map(({ conversationId }) => conversationId),
+      ...Object.keys(drafts),
+    ]);
+    const pickKept = <Value>(values: Record<string, Value>) =>
+      Object.fromEntries(Object.entries(values).filter(([id]) => keptIds.has(id)));
+    return {
+      byId: pickKept(byId),
+      readCountById: pickKept(readCountById),
+      pendingReadById,
+      erasureCheckedAt,
+    };
+  }
+);

@@ -1,0 +1,26 @@
+export const auth = {
+  appName: 'Shopbell',
+  tagline: "Answer your store's customers from wherever you are.",
+  sampleQuestion: 'Is the blue one back in stock?',
+  sampleAnswer: 'It is! Shall I hold one for you?',
+  signIn: 'Continue with work account',
+  signOut: 'Sign out',
+  cancelled: 'Sign-in was cancelled. Try again when you are ready.',
+  expired: 'Your session has expired. Sign in again. Unsent messages are kept.',
+  failed: "Couldn't sign you in. {{reason}}",
+  notLinked: {
+    title: 'No store yet',
+    description: 'Your account is not linked to a store. Ask your admin for an invite',
+    revokedTitle: 'Access removed',
+    revokedDescription: 'You are no longer a member of {{name}}. Choose another store to carry on.',
+    checkAgain: 'Check again',
+    stillNotLinked: 'No invite yet for {{email}}',
+  },
+  signOutSheet: {
+    title: 'Sign out with unsent messages?',
+    description_one: '{{count}} message has not been sent yet. Signing out deletes it.',
+    description_other: '{{count}} messages have not been sent yet. Signing out deletes them.',
+    confirm: 'Delete and sign out',
+    cancel: 'Stay signed in',
+  },
+} as const;

@@ -1,0 +1,33 @@
+export const conversations = {
+  anonymousCustomer: 'Visitor {{number}}',
+  status: { open: 'Open', waiting_customer: 'Waiting on customer', closed: 'Closed' },
+  shortStatus: { open: 'Open', waiting_customer: 'Waiting', closed: 'Closed' },
+  unassigned: 'Unassigned',
+  customerDetails: '{{name}}, {{summary}}, customer details',
+  assign: 'Assign',
+  take: 'Take',
+  close: 'Close',
+  reopen: 'Reopen',
+  closedToast: 'Closed the chat with {{name}}',
+  reopenedToast: 'Reopened the chat with {{name}}',
+  takenToast: 'The chat with {{name}} is yours',
+  alreadyAssigned: '{{name}} already has this chat',
+  closedNotice: 'This chat is closed. A reply reopens it.',
+  assignSheet: {
+    title: 'Assign chat',
+    unassign: 'Unassign',
+    ownName: '{{name}} (you)',
+    agentHint: 'Only an admin can assign a chat to someone else.',
+    ownedHint: '{{name}} has this chat. Only an admin can reassign it.',
+  },
+  loadFailed: "Couldn't load this chat",
+  notCached: {
+    title: "This chat isn't saved on this phone",
+    description: 'It loads as soon as you are back online. You can already write a reply.',
+  },
+  erased: {
+    title: 'This chat no longer exists',
+    description: "The customer's data was deleted.",
+    back: 'Back to inbox',
+  },
+} as const;

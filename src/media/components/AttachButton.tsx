@@ -1,0 +1,3 @@
+export function AttachButton(_props: { conversationId: string }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AttachmentTray(_props: { conversationId: string }) {
+  return null;
+}

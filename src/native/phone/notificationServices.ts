@@ -1,0 +1,5 @@
+import type { NotificationServices } from '../notificationServices';
+
+export function createPhoneNotificationServices(): NotificationServices {
+  return {};
+}

@@ -1,0 +1,1 @@
+export function useQuickRepliesSubscription(_storeId: string): void {}

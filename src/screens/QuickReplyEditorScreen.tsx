@@ -1,0 +1,3 @@
+export function QuickReplyEditorScreen() {
+  return null;
+}

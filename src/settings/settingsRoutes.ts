@@ -1,0 +1,1 @@
+export type SettingsRoutes = Record<never, never>;

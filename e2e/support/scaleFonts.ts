@@ -1,15 +1,18 @@
 interface ReactFiber {
-  memoizedProps: { maxFontSizeMultiplier?: number } | null;
+  memoizedProps: { allowFontScaling?: boolean; maxFontSizeMultiplier?: number } | null;
   return: ReactFiber | null;
 }
 
 /** Runs in the page. Imitates the system's text size with one style element, which it returns. */
 export function scaleFonts(fontScale: number): HTMLStyleElement {
-  // react-native-web drops maxFontSizeMultiplier, so only the element's React props have it.
+  // react-native-web ignores the font scaling props, so they are read from the React tree.
   function findMaxScale(element: HTMLElement): number {
     const [, elementFiber] =
       Object.entries(element).find(([key]) => key.startsWith('__reactFiber')) ?? [];
     for (let fiber = elementFiber as ReactFiber | null; fiber; fiber = fiber.return) {
+      if (fiber.memoizedProps?.allowFontScaling === false) {
+        return 1;
+      }
       if (fiber.memoizedProps?.maxFontSizeMultiplier) {
         return fiber.memoizedProps.maxFontSizeMultiplier;
       }

@@ -2,8 +2,10 @@
 
 import asyncio
 import logging
+import time
 from collections.abc import Sequence
 from threading import Event, Thread
+from typing import Any
 
 from anyio.from_thread import start_blocking_portal
 from celery import Celery, signals
@@ -27,6 +29,11 @@ logger = logging.getLogger(__name__)
 
 class BrokerTransport(Transport):
     """The SQLAlchemy transport with a short poll. Its `polling_interval` option crashes it."""
+
+    def establish_connection(self) -> Any:  # noqa: ANN401
+        # This never contacts the database, so during an outage Celery would retry without a pause.
+        time.sleep(POLLING_INTERVAL_SECONDS)
+        return super().establish_connection()
 
     def drain_events(
         self, connection: Connection, timeout: float | None = None, **options: object
@@ -68,6 +75,7 @@ def create_celery(settings: Settings) -> Celery:
         broker_transport="shopbell.worker:BrokerTransport",
         broker_transport_options={"pool_pre_ping": True, "connect_args": {"connect_timeout": 5}},
         task_ignore_result=True,
+        worker_cancel_long_running_tasks_on_connection_loss=True,
         worker_enable_remote_control=False,
         worker_hijack_root_logger=False,
         worker_prefetch_multiplier=0,

@@ -4,6 +4,7 @@ from shopbell.config import Settings
 from shopbell.stores.models import Role
 from tests.support.clock import FakeClock
 from tests.support.database import create_temporary_database, truncate_tables
+from tests.support.resources import create_resources
 from tests.support.server import run_api_server
 
 
@@ -84,3 +85,8 @@ async def conversation_id(agent, visitor):
 @pytest.fixture
 async def agent_message(agent, conversation_id):
     return await agent.send_message(conversation_id, "It ships today")
+
+
+@pytest.fixture
+async def resource_ids(admin, agent, visitor, store_id):
+    return await create_resources(admin, agent, visitor, store_id)

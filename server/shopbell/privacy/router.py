@@ -1,7 +1,6 @@
 from uuid import UUID
 
 from fastapi import APIRouter
-from pydantic import AwareDatetime
 
 from shopbell.auth.access import require_admin
 from shopbell.auth.dependencies import CurrentAgent, StoreMember
@@ -9,6 +8,7 @@ from shopbell.context import Now, Session
 from shopbell.conversations.service import get_conversation
 from shopbell.privacy import customer_erasure, deletion_requests
 from shopbell.privacy.schemas import DeletionRequestRead, ErasedConversationList
+from shopbell.schemas import Timestamp
 from shopbell.widget.dependencies import CurrentVisitor
 
 router = APIRouter(tags=["privacy"])
@@ -47,7 +47,7 @@ async def erase_customer(
 
 @router.get("/stores/{store_id}/erased-conversations")
 async def list_erased_conversations(
-    since: AwareDatetime, membership: StoreMember, session: Session
+    since: Timestamp, membership: StoreMember, session: Session
 ) -> ErasedConversationList:
     """The ids erased after `since`, a server time, or in the five minutes before it."""
     conversation_ids = await customer_erasure.list_erased_conversation_ids(

@@ -1,6 +1,5 @@
 """Walks every route of the OpenAPI document. A new route fails here until it is classified."""
 
-
 import pytest
 
 from shopbell.openapi import build_openapi_document

@@ -1,15 +1,19 @@
 """The filtered and sorted conversation list, paged by keyset."""
 
-import base64
 from collections.abc import Collection
-from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from pydantic import BaseModel, NonNegativeInt
-from sqlalchemy import ColumnElement, Select, func, select, tuple_
+from sqlalchemy import (
+    CTE,
+    ColumnElement,
+    Select,
+    SQLColumnExpression,
+    Subquery,
+    func,
+    select,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import InstrumentedAttribute
 
 from shopbell.conversations.models import Conversation, ReadState
 from shopbell.conversations.schemas import (
@@ -17,48 +21,21 @@ from shopbell.conversations.schemas import (
     InboxConversation,
     InboxPage,
     InboxQuery,
-    InboxSort,
 )
-from shopbell.errors import InvalidInputError
-from shopbell.schemas import Timestamp
+from shopbell.conversations.sorting import (
+    SEGMENTS_BY_SORT,
+    Cursor,
+    Segment,
+    decode_cursor,
+    encode_cursor,
+)
+from shopbell.database import use_custom_plans
 from shopbell.stores.models import Membership
 
 READ_MESSAGE_COUNT = func.coalesce(ReadState.read_message_count, 0)
-IS_UNREAD = Conversation.customer_message_count > READ_MESSAGE_COUNT
+UNREAD_PROBE_COUNT = 1_000
 
-
-@dataclass(frozen=True)
-class Segment:
-    """A run of the list that one index can return in order."""
-
-    column: InstrumentedAttribute[datetime] | InstrumentedAttribute[datetime | None]
-    is_descending: bool
-    conditions: tuple[ColumnElement[bool], ...] = ()
-
-
-SEGMENTS_BY_SORT: dict[InboxSort, list[Segment]] = {
-    "newest": [Segment(Conversation.last_message_at, is_descending=True)],
-    "latest": [Segment(Conversation.last_customer_message_at, is_descending=True)],
-    "oldest": [Segment(Conversation.created_at, is_descending=False)],
-    "longest_waiting": [
-        Segment(
-            Conversation.unanswered_since,
-            is_descending=False,
-            conditions=(Conversation.unanswered_since.is_not(None),),
-        ),
-        Segment(
-            Conversation.last_message_at,
-            is_descending=True,
-            conditions=(Conversation.unanswered_since.is_(None),),
-        ),
-    ],
-}
-
-
-class Cursor(BaseModel):
-    segment_index: NonNegativeInt
-    time: Timestamp
-    id: UUID
+Conditions = list[ColumnElement[bool]]
 
 
 async def list_inbox(
@@ -66,14 +43,18 @@ async def list_inbox(
 ) -> InboxPage:
     segments = SEGMENTS_BY_SORT[query.sort]
     cursor = decode_cursor(query.cursor, segment_count=len(segments)) if query.cursor else None
-    filtered_statement = select_matching_conversations(membership, query)
+    fetch_segment = fetch_unread_rows if query.unread else fetch_rows
+    await use_custom_plans(session)
 
     # One row beyond the limit shows whether another page exists.
     rows: list[tuple[int, InboxConversation]] = []
     for segment_index in range(cursor.segment_index if cursor else 0, len(segments)):
-        statement = order_by_segment(filtered_statement, segments[segment_index], after=cursor)
-        result = await session.execute(statement.limit(query.limit + 1 - len(rows)))
-        rows += [(segment_index, serialize_inbox_conversation(*row)) for row in result]
+        segment = segments[segment_index]
+        conditions = build_filter_conditions(membership, query) + segment.build_conditions(cursor)
+        items = await fetch_segment(
+            session, membership.agent_id, segment, conditions, limit=query.limit + 1 - len(rows)
+        )
+        rows += [(segment_index, item) for item in items]
         if len(rows) > query.limit:
             segment_index, last_item = rows[query.limit - 1]
             time = getattr(last_item, segments[segment_index].column.key)
@@ -84,50 +65,80 @@ async def list_inbox(
     return InboxPage(items=[item for _, item in rows], next_cursor=None)
 
 
+def build_filter_conditions(membership: Membership, query: InboxQuery) -> Conditions:
+    conditions = [Conversation.store_id == membership.store_id]
+    if query.scope == "mine":
+        conditions.append(Conversation.assignee_id == membership.agent_id)
+    if query.unassigned:
+        conditions.append(Conversation.assignee_id.is_(None))
+    if query.critical:
+        conditions.append(Conversation.has_critical.expression)
+    if query.status:
+        conditions.append(Conversation.status.in_(query.status))
+    return conditions
+
+
+async def fetch_rows(
+    session: AsyncSession, agent_id: UUID, segment: Segment, conditions: Conditions, *, limit: int
+) -> list[InboxConversation]:
+    statement = select_with_read_state(agent_id).where(*conditions)
+    rows = await session.execute(statement.order_by(*segment.build_order()).limit(limit))
+    return [serialize_inbox_conversation(*row) for row in rows]
+
+
+async def fetch_unread_rows(
+    session: AsyncSession, agent_id: UUID, segment: Segment, conditions: Conditions, *, limit: int
+) -> list[InboxConversation]:
+    """Unread compares columns of two tables, so the planner cannot estimate how many rows match.
+
+    If many are unread, the first UNREAD_PROBE_COUNT rows fill the page. If not, one join of all
+    rows is faster than a lookup per row in list order.
+    """
+
+    def select_unread(rows: Subquery) -> Select[UUID, datetime]:
+        return (
+            select(rows.c.id, rows.c.time)
+            .outerjoin(ReadState, build_read_state_join(agent_id, rows.c.id))
+            .where(rows.c.customer_message_count > READ_MESSAGE_COUNT)
+        )
+
+    async def fetch_first_rows(unread: Subquery | CTE) -> list[InboxConversation]:
+        ids = select(unread.c.id).order_by(*segment.build_order(unread)).limit(limit)
+        statement = select_with_read_state(agent_id).where(Conversation.id.in_(ids))
+        rows = await session.execute(statement.order_by(*segment.build_order()))
+        return [serialize_inbox_conversation(*row) for row in rows]
+
+    all_rows = select(
+        Conversation.id, segment.column.label("time"), Conversation.customer_message_count
+    ).where(*conditions)
+    probed_rows = all_rows.order_by(*segment.build_order()).limit(UNREAD_PROBE_COUNT)
+    items = await fetch_first_rows(select_unread(probed_rows.subquery()).subquery())
+    if len(items) == limit:
+        return items
+    # MATERIALIZED hides the LIMIT from the planner.
+    return await fetch_first_rows(
+        select_unread(all_rows.subquery()).cte().prefix_with("MATERIALIZED")
+    )
+
+
 async def load_inbox_conversations(
-    session: AsyncSession, *, membership: Membership, conversation_ids: Collection[UUID]
+    session: AsyncSession, *, agent_id: UUID, conversation_ids: Collection[UUID]
 ) -> dict[UUID, InboxConversation]:
-    statement = select_matching_conversations(membership, InboxQuery())
-    rows = await session.execute(statement.where(Conversation.id.in_(conversation_ids)))
-    items = [serialize_inbox_conversation(*row) for row in rows]
+    statement = select_with_read_state(agent_id).where(Conversation.id.in_(conversation_ids))
+    items = [serialize_inbox_conversation(*row) for row in await session.execute(statement)]
     return {item.id: item for item in items}
 
 
-def select_matching_conversations(
-    membership: Membership, query: InboxQuery
-) -> Select[Conversation, int]:
-    statement = (
-        select(Conversation, READ_MESSAGE_COUNT)
-        .outerjoin(ReadState, build_read_state_join(membership.agent_id))
-        .where(Conversation.store_id == membership.store_id)
+def select_with_read_state(agent_id: UUID) -> Select[Conversation, int]:
+    return select(Conversation, READ_MESSAGE_COUNT).outerjoin(
+        ReadState, build_read_state_join(agent_id, Conversation.id)
     )
-    if query.scope == "mine":
-        statement = statement.where(Conversation.assignee_id == membership.agent_id)
-    if query.unread:
-        statement = statement.where(IS_UNREAD)
-    if query.unassigned:
-        statement = statement.where(Conversation.assignee_id.is_(None))
-    if query.critical:
-        statement = statement.where(Conversation.has_critical)
-    if query.status:
-        statement = statement.where(Conversation.status.in_(query.status))
-    return statement
 
 
-def order_by_segment(
-    statement: Select[Conversation, int], segment: Segment, *, after: Cursor | None
-) -> Select[Conversation, int]:
-    statement = statement.where(*segment.conditions)
-    if after:
-        key, position = tuple_(segment.column, Conversation.id), (after.time, after.id)
-        statement = statement.where(key < position if segment.is_descending else key > position)
-    if segment.is_descending:
-        return statement.order_by(segment.column.desc(), Conversation.id.desc())
-    return statement.order_by(segment.column, Conversation.id)
-
-
-def build_read_state_join(agent_id: UUID) -> ColumnElement[bool]:
-    return (ReadState.conversation_id == Conversation.id) & (ReadState.agent_id == agent_id)
+def build_read_state_join(
+    agent_id: UUID, conversation_id: SQLColumnExpression[UUID]
+) -> ColumnElement[bool]:
+    return (ReadState.conversation_id == conversation_id) & (ReadState.agent_id == agent_id)
 
 
 async def add_read_state(
@@ -146,18 +157,3 @@ def serialize_inbox_conversation(
         read_message_count=read_message_count,
         unread_count=max(0, conversation.customer_message_count - read_message_count),
     )
-
-
-def encode_cursor(cursor: Cursor) -> str:
-    return base64.urlsafe_b64encode(cursor.model_dump_json().encode()).decode()
-
-
-def decode_cursor(encoded_cursor: str, *, segment_count: int) -> Cursor:
-    error = InvalidInputError("invalid_cursor", "cursor is not a next_cursor of this sort")
-    try:
-        cursor = Cursor.model_validate_json(base64.urlsafe_b64decode(encoded_cursor))
-    except ValueError:
-        raise error from None
-    if cursor.segment_index >= segment_count:
-        raise error
-    return cursor

@@ -9,10 +9,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from shopbell.alerts.read_state import mark_conversation_alerts_read
 from shopbell.auth.access import Principal
-from shopbell.conversations.inbox import IS_UNREAD, build_read_state_join
+from shopbell.conversations.inbox import READ_MESSAGE_COUNT, build_read_state_join
 from shopbell.conversations.models import Conversation, ReadState
 from shopbell.conversations.schemas import ReadStateRead, ReadStateUpdatedEvent
 from shopbell.conversations.service import get_conversation
+from shopbell.database import use_custom_plans
 from shopbell.errors import InvalidInputError
 from shopbell.messages.models import Message
 from shopbell.realtime.publisher import publish_event
@@ -61,6 +62,7 @@ async def mark_conversation_read(
 
 
 async def mark_inbox_read(session: AsyncSession, *, membership: Membership, now: datetime) -> None:
+    await use_custom_plans(session)
     unread_conversations = (
         select(
             Conversation.id,
@@ -68,8 +70,11 @@ async def mark_inbox_read(session: AsyncSession, *, membership: Membership, now:
             Conversation.customer_message_count,
             literal(now),
         )
-        .outerjoin(ReadState, build_read_state_join(membership.agent_id))
-        .where(Conversation.store_id == membership.store_id, IS_UNREAD)
+        .outerjoin(ReadState, build_read_state_join(membership.agent_id, Conversation.id))
+        .where(
+            Conversation.store_id == membership.store_id,
+            Conversation.customer_message_count > READ_MESSAGE_COUNT,
+        )
         # A fixed lock order prevents a deadlock between two devices of one agent.
         .order_by(Conversation.id)
     )

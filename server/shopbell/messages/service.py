@@ -19,7 +19,7 @@ from shopbell.messages.timeline import append_message
 MAX_TEXT_LENGTH = 4000
 MAX_ATTACHMENT_COUNT = 10
 
-SELECT_SENT_MESSAGE = select(Message).where(
+SELECT_SENT_MESSAGE_ID = select(Message.id).where(
     Message.conversation_id == bindparam("conversation_id"),
     Message.client_id == bindparam("client_id"),
     Message.sender_type == bindparam("sender_type"),
@@ -73,8 +73,8 @@ async def find_original_message(
     session: AsyncSession, *, conversation_id: UUID, message: Message
 ) -> Message | None:
     """Return the stored message of which `message` is a retry. The conversation is locked."""
-    messages = await session.scalars(
-        SELECT_SENT_MESSAGE,
+    message_id = await session.scalar(
+        SELECT_SENT_MESSAGE_ID,
         {
             "conversation_id": conversation_id,
             "client_id": message.client_id,
@@ -82,7 +82,7 @@ async def find_original_message(
             "sender_agent_id": message.sender_agent_id,
         },
     )
-    return messages.unique().one_or_none()
+    return await session.get(Message, message_id) if message_id else None
 
 
 def validate_content(*, text: str | None, attachment_count: int) -> None:

@@ -39,8 +39,10 @@ def append_message(
         conversation.last_message = build_preview(message)
         conversation.last_message_at = message.created_at
 
-    publish_message_to_visitor(session, conversation, message, "message.created")
-    publish_message_to_staff(session, conversation, message, "message.created")
+    # Events are loaded and sent in this order, so the recipient's precedes the sender's echo.
+    publishers = [publish_message_to_visitor, publish_message_to_staff]
+    for publish in publishers[::-1] if message.sender_type == SenderType.CUSTOMER else publishers:
+        publish(session, conversation, message, "message.created")
     message.revision = record_conversation_change(session, conversation)
     session.add(message)
 

@@ -61,7 +61,8 @@ async def receive_notifications(
             batch = [notification_adapter.validate_json(item.payload) async for item in received]
             async with asyncio.timeout(QUERY_TIMEOUT_SECONDS):
                 if batch:
-                    await deliver_batch(context, loaders, engine, batch)
+                    async with AsyncSession(engine) as session:
+                        await deliver_batch(context, loaders, session, batch)
                 else:
                     await connection.execute("SELECT 1")
 
@@ -69,7 +70,7 @@ async def receive_notifications(
 async def deliver_batch(
     context: AppContext,
     loaders: Mapping[str, EventLoader],
-    engine: AsyncEngine,
+    session: AsyncSession,
     batch: list[Notification],
 ) -> None:
     """Deliver in commit order, with one load per loader however many sockets are subscribed."""
@@ -82,8 +83,9 @@ async def deliver_batch(
             for item in batch
             if isinstance(item, EntityNotification) and item.loader_name == loader_name
         }
-        async with AsyncSession(engine) as session:
-            events = await loaders[loader_name](session, entity_ids, context.signer)
+        # Loaders load different relationships, so none may reuse another's instances.
+        session.expunge_all()
+        events = await loaders[loader_name](session, entity_ids, context.signer)
         return {entity_id: event.model_dump_json() for entity_id, event in events.items()}
 
     def send_frame(topic: str, frame: str) -> None:

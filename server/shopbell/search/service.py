@@ -5,6 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from shopbell.conversations.inbox import load_inbox_conversations
 from shopbell.conversations.schemas import InboxConversation
+from shopbell.database import use_custom_plans
 from shopbell.messages.models import Message
 from shopbell.search.highlight import build_snippet, highlight_text
 from shopbell.search.matching import build_customer_target, build_message_target, find_matching_ids
@@ -19,6 +20,7 @@ async def search_store(
     terms = split_terms(query)
     if not terms:
         return []
+    await use_custom_plans(session)
     conversation_ids = await find_matching_ids(
         session, target=build_customer_target(membership.store_id), terms=terms
     )
@@ -36,7 +38,7 @@ async def search_store(
     ]
     conversations = await load_inbox_conversations(
         session,
-        membership=membership,
+        agent_id=membership.agent_id,
         conversation_ids={conversation_id for conversation_id, _ in matches},
     )
     return [

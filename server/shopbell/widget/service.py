@@ -12,6 +12,7 @@ from shopbell.conversations.events import record_conversation_change
 from shopbell.conversations.models import Conversation
 from shopbell.conversations.service import add_row_lock
 from shopbell.customers.models import Customer, Visitor
+from shopbell.database import use_custom_plans
 from shopbell.errors import NotFoundError, UnauthorizedError
 from shopbell.media.signing import MediaUrlSigner
 from shopbell.messages.history import PAGE_SIZE
@@ -68,6 +69,7 @@ async def list_visitor_messages(
     conversation = await find_visitor_conversation(session, visitor_id=visitor.id)
     if conversation is None:
         return WidgetMessagePage(items=[], has_more=False)
+    await use_custom_plans(session)
     statement = SELECT_VISIBLE_MESSAGES.where(Message.conversation_id == conversation.id)
     if before_id is not None:
         before_sequence = await get_message_sequence(session, conversation, before_id)

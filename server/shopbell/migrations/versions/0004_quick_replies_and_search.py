@@ -1,4 +1,4 @@
-"""Quick replies and the search indexes."""
+"""Quick replies and the indexes of search and triage."""
 
 from alembic import op
 
@@ -19,6 +19,10 @@ def upgrade() -> None:
             PRIMARY KEY (owner_agent_id, store_id, id),
             FOREIGN KEY (store_id, owner_agent_id) REFERENCES memberships ON DELETE CASCADE
         );
+
+        CREATE INDEX ON conversations (store_id) WHERE has_critical;
+        CREATE INDEX ON conversations (store_id, created_at, id) WHERE status <> 'closed';
+        CREATE INDEX ON read_states (agent_id, conversation_id) INCLUDE (read_message_count);
 
         CREATE EXTENSION IF NOT EXISTS pg_trgm;
         CREATE EXTENSION IF NOT EXISTS btree_gin;

@@ -43,6 +43,16 @@ export class TestStore {
     return customer;
   }
 
+  /** Adds a customer who has sent `text`. */
+  async startChat(
+    text = 'Where is my order?',
+    customerName = 'Maya Okafor'
+  ): Promise<{ customer: CustomerClient; conversationId: string }> {
+    const customer = await this.addCustomer(customerName);
+    await customer.sendMessage(text);
+    return { customer, conversationId: (await this.admin.findConversation(customerName)).id };
+  }
+
   disconnectCustomers(): void {
     this.customers.forEach(customer => customer.disconnect());
   }

@@ -1,6 +1,7 @@
 export { expect } from '@playwright/test';
 
 export { captureScreen, captureScreenVariants } from './captureScreen';
+export * from './chat';
 export type { Device } from './Device';
 export { test } from './fixtures';
 export { listMail } from './mail';

@@ -5,6 +5,7 @@ import type { Conversation, ConversationStatus } from '../api/conversationApi';
 import { useToast } from '../components/Toast';
 import { formatShortCustomerName } from '../customers/customerName';
 import { describeError } from '../i18n/describeError';
+import { resyncStore } from '../realtime/resyncStore';
 import { useAppDispatch, useAppStore } from '../state/hooks';
 import { useActiveStore } from '../stores/activeStore';
 import { useAgentNames } from '../stores/memberQueries';
@@ -33,6 +34,10 @@ export function useConversationActions(conversation: Conversation): Conversation
       await request;
       return true;
     } catch (error) {
+      if (getErrorCode(error) === 'unseen_customer_message') {
+        // The socket may be down, and the agent is about to be told to read that message.
+        void dispatch(resyncStore());
+      }
       const assigneeId = selectConversation(store.getState(), id)?.assignee_id;
       showToast({
         text:

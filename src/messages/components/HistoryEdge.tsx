@@ -17,15 +17,14 @@ export function HistoryEdge({ hasMore, hasFailed, onRetry }: HistoryEdgeProps) {
   const { t } = useTranslation();
   return (
     <View style={styles.edge}>
-      {hasMore && !hasFailed ? (
-        <Spinner />
-      ) : (
-        <Text color="textMuted" style={styles.text} variant="caption">
-          {t(hasMore ? 'messages.loadMoreFailed' : 'messages.startOfHistory')}
-        </Text>
-      )}
+      {hasMore && !hasFailed && <Spinner />}
       {hasMore && hasFailed && (
-        <Button label={t('common.retry')} onPress={onRetry} size="compact" variant="plain" />
+        <>
+          <Text color="textMuted" style={styles.text} variant="caption">
+            {t('messages.loadMoreFailed')}
+          </Text>
+          <Button label={t('common.retry')} onPress={onRetry} size="compact" variant="plain" />
+        </>
       )}
     </View>
   );

@@ -57,6 +57,7 @@ export function MessageList({
   const outboxItems = useAppSelector(state => selectOutboxItems(state, conversationId));
   const isDetached = thread.detachedRange !== null;
   const isLoaded = thread.cursor !== null;
+  const hasOlderMessages = getDisplayedRange(thread).first > 1;
 
   const paging = useHistoryPaging(conversationId);
   const scroll = useTimelineScroll({ isDetached, startsAtEnd: targetSequence === undefined });
@@ -66,16 +67,18 @@ export function MessageList({
   );
   useNewMessageAnnouncement(conversation, messages);
 
-  const rows = useMemo(
-    () =>
-      buildTimelineRows({
-        messages,
-        outboxItems: isDetached ? [] : outboxItems,
-        agentId: agent.id,
-        firstUnreadCount,
-      }),
-    [agent.id, firstUnreadCount, isDetached, messages, outboxItems]
-  );
+  const rows = useMemo(() => {
+    const timelineRows = buildTimelineRows({
+      messages,
+      outboxItems: isDetached ? [] : outboxItems,
+      agentId: agent.id,
+      firstUnreadCount,
+    });
+    // The first day separator moves when older messages load, and the list would lose its anchor.
+    return hasOlderMessages && timelineRows[0]?.type === 'day'
+      ? timelineRows.slice(1)
+      : timelineRows;
+  }, [agent.id, firstUnreadCount, hasOlderMessages, isDetached, messages, outboxItems]);
   const [initialIndex] = useState(() => {
     const index = rows.findIndex(
       row => row.type === 'message' && row.message.sequence === targetSequence
@@ -90,10 +93,10 @@ export function MessageList({
   useImperativeHandle(ref, () => ({ scrollToEnd }));
 
   const renderRow = useCallback(
-    ({ item: row }: { item: TimelineRow }) => {
+    ({ item: row, index }: { item: TimelineRow; index: number }) => {
       switch (row.type) {
         case 'day':
-          return <DaySeparator time={row.time} />;
+          return <DaySeparator isStartOfChat={index === 0 && isLoaded} time={row.time} />;
         case 'unreadMarker':
           return <UnreadMarker />;
         case 'activity':
@@ -119,7 +122,7 @@ export function MessageList({
           );
       }
     },
-    [onMessageLongPress, onOutboxItemLongPress, seenSequence, targetSequence]
+    [isLoaded, onMessageLongPress, onOutboxItemLongPress, seenSequence, targetSequence]
   );
 
   return (
@@ -141,7 +144,7 @@ export function MessageList({
           isLoaded ? (
             <HistoryEdge
               hasFailed={paging.hasFailed}
-              hasMore={getDisplayedRange(thread).first > 1}
+              hasMore={hasOlderMessages}
               onRetry={paging.loadOlder}
             />
           ) : null

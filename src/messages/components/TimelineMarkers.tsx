@@ -10,13 +10,26 @@ import { useTimeFormats } from '../../time/timeFormats';
 import { useServerTime } from '../../time/useServerTime';
 import { useSenderName } from '../useSenderName';
 
-export function DaySeparator({ time }: { time: string }) {
+interface DaySeparatorProps {
+  time: string;
+  isStartOfChat: boolean;
+}
+
+export function DaySeparator({ time, isStartOfChat }: DaySeparatorProps) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const nowMs = useServerTime();
   return (
-    <Text color="textMuted" role="heading" style={styles.day} variant="label">
-      {useTimeFormats().formatDay(time, nowMs)}
-    </Text>
+    <>
+      {isStartOfChat && (
+        <Text color="textMuted" style={styles.start} variant="caption">
+          {t('messages.startOfHistory')}
+        </Text>
+      )}
+      <Text color="textMuted" role="heading" style={styles.day} variant="label">
+        {useTimeFormats().formatDay(time, nowMs)}
+      </Text>
+    </>
   );
 }
 
@@ -61,6 +74,7 @@ export function ActivityLine({ message }: { message: Message }) {
 
 const useStyles = createThemedStyles(colors =>
   StyleSheet.create({
+    start: { paddingHorizontal: spacing.lg, textAlign: 'center' },
     day: { paddingBottom: spacing.xs, paddingTop: spacing.lg, textAlign: 'center' },
     marker: {
       alignItems: 'center',

@@ -114,6 +114,9 @@ def create_thumbnail(image: Image.Image) -> BinaryIO:
     scale = min(1, THUMBNAIL_SIZE[0] / image.width, THUMBNAIL_SIZE[1] / image.height)
     size = (max(1, round(image.width * scale)), max(1, round(image.height * scale)))
     icc_profile = image.info.get("icc_profile") if image.mode.startswith("RGB") else None
+    if image.mode in ("1", "P"):
+        # Pillow resizes these modes without filtering, which makes text unreadable.
+        image = image.convert("RGBA")
     thumbnail = flatten_image(image.resize(size, reducing_gap=2))
     output = BytesIO()
     thumbnail.save(output, "JPEG", quality=THUMBNAIL_QUALITY, icc_profile=icc_profile)

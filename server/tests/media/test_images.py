@@ -88,3 +88,12 @@ async def test_image_over_120_megapixels_is_refused(agent):
     response = await post_file(agent, "poster.png", content)
 
     assert (response.status_code, response.json()["code"]) == (422, "image_too_large")
+
+
+async def test_thumbnail_of_a_palette_image_is_filtered(agent):
+    dithered_gray = Image.new("L", (1600, 100), 128).convert("1").convert("P")
+
+    attachment = await upload_file(agent, "screen.png", files.encode_image(dithered_gray, "PNG"))
+
+    thumbnail = await download_image(agent, attachment["thumbnail_url"])
+    assert thumbnail.getpixel((400, 25)) == pytest.approx((128, 128, 128), abs=20)

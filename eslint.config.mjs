@@ -128,6 +128,8 @@ export default defineConfig(
       ],
     },
   },
+  // `delete` is how an Immer reducer removes an entry from a record.
+  { files: ['src/**/*Slice.ts'], rules: { '@typescript-eslint/no-dynamic-delete': 'off' } },
   restrictImports(['src/**'], [DEV_IMPORTS, PHONE_IMPORTS, SCREEN_IMPORTS]),
   restrictImports(['src/*', 'src/{navigation,screens}/**'], [DEV_IMPORTS, PHONE_IMPORTS]),
   restrictImports(

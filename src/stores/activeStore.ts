@@ -1,3 +1,4 @@
+import { createSelector } from '@reduxjs/toolkit';
 import { createContext, useContext } from 'react';
 
 import { ApiError } from '../api/ApiError';
@@ -11,6 +12,22 @@ export interface ActiveStore {
   isAdmin: boolean;
   hasOtherStores: boolean;
 }
+
+export const selectActiveStore = createSelector(
+  [(state: RootState) => state.auth.profile, (state: RootState) => state.auth.activeStoreId],
+  (profile, activeStoreId): ActiveStore | null => {
+    const membership = profile?.memberships.find(({ store_id }) => store_id === activeStoreId);
+    return profile && membership
+      ? {
+          storeId: membership.store_id,
+          agent: profile.agent,
+          membership,
+          isAdmin: membership.role === 'admin',
+          hasOtherStores: profile.memberships.length > 1,
+        }
+      : null;
+  }
+);
 
 export const ActiveStoreContext = createContext<ActiveStore | null>(null);
 

@@ -77,10 +77,11 @@ AGENT_REQUESTS = {
         {"sequence": 99},
         (422, "invalid_sequence"),
     ),
+    "non-ASCII credential": ("POST", "/auth/refresh", {"refresh_token": "é"}, INVALID_REQUEST),
     "unknown refresh token": (
         "POST",
         "/auth/refresh",
-        {"refresh_token": "é\x00"},
+        {"refresh_token": "unknown\x00"},
         (401, "session_ended"),
     ),
 }

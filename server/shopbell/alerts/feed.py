@@ -13,6 +13,7 @@ from shopbell.alerts.schemas import AlertPage, AlertQuery, AlertRead
 from shopbell.conversations.models import Conversation
 from shopbell.conversations.schemas import MessagePreview
 from shopbell.customers.models import Customer
+from shopbell.database import use_custom_plans
 from shopbell.errors import InvalidInputError
 from shopbell.messages.models import Message
 from shopbell.messages.timeline import build_preview
@@ -37,6 +38,7 @@ class Cursor(BaseModel):
 async def list_alerts(
     session: AsyncSession, *, membership: Membership, query: AlertQuery
 ) -> AlertPage:
+    await use_custom_plans(session)
     statement = (
         SELECT_ALERTS.add_columns(AlertRecipient.read)
         .join(AlertRecipient, AlertRecipient.alert_id == Alert.id)

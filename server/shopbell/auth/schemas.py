@@ -6,7 +6,8 @@ from pydantic import Field
 from shopbell.schemas import Cleaned, Schema
 from shopbell.stores.schemas import MembershipRead
 
-Credential = Annotated[str, Field(min_length=1, max_length=4096), Cleaned]
+# OAuth parameters and tokens are printable ASCII.
+Credential = Annotated[str, Field(max_length=4096, pattern=r"^[ -~]+$"), Cleaned]
 
 
 class SessionCreate(Schema):

@@ -47,12 +47,16 @@ async def run_event_listener(context: AppContext, loaders: Mapping[str, EventLoa
 async def receive_notifications(
     context: AppContext, loaders: Mapping[str, EventLoader], engine: AsyncEngine
 ) -> None:
-    async with await psycopg.AsyncConnection.connect(
-        context.settings.database_url,
-        autocommit=True,
-        application_name=APPLICATION_NAME,
-        connect_timeout=QUERY_TIMEOUT_SECONDS,
-    ) as connection:
+    async with (
+        await psycopg.AsyncConnection.connect(
+            context.settings.database_url,
+            autocommit=True,
+            application_name=APPLICATION_NAME,
+            connect_timeout=QUERY_TIMEOUT_SECONDS,
+        ) as connection,
+        # The session keeps its connection, so that no event waits for a checkout.
+        AsyncSession(engine) as session,
+    ):
         await connection.execute(f"LISTEN {NOTIFICATION_CHANNEL}")
         context.hub.start_listening()
         while True:
@@ -61,8 +65,7 @@ async def receive_notifications(
             batch = [notification_adapter.validate_json(item.payload) async for item in received]
             async with asyncio.timeout(QUERY_TIMEOUT_SECONDS):
                 if batch:
-                    async with AsyncSession(engine) as session:
-                        await deliver_batch(context, loaders, session, batch)
+                    await deliver_batch(context, loaders, session, batch)
                 else:
                     await connection.execute("SELECT 1")
 
@@ -83,7 +86,7 @@ async def deliver_batch(
             for item in batch
             if isinstance(item, EntityNotification) and item.loader_name == loader_name
         }
-        # Loaders load different relationships, so none may reuse another's instances.
+        # An instance from an earlier load would hide the current row.
         session.expunge_all()
         events = await loaders[loader_name](session, entity_ids, context.signer)
         return {entity_id: event.model_dump_json() for entity_id, event in events.items()}

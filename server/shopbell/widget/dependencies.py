@@ -1,4 +1,5 @@
 from typing import Annotated
+from uuid import UUID
 
 from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
@@ -11,13 +12,20 @@ from shopbell.widget.service import get_visitor
 visitor_bearer = HTTPBearer(scheme_name="VisitorToken", auto_error=False)
 
 
-async def authenticate_visitor(
+async def decode_visitor_id(
     context: Context,
-    session: Session,
     bearer: Annotated[HTTPAuthorizationCredentials | None, Depends(visitor_bearer)],
-) -> Visitor:
+) -> UUID:
     claims = context.tokens.decode_token(Audience.VISITOR, bearer.credentials if bearer else None)
-    return await get_visitor(session, visitor_id=claims.subject_id)
+    return claims.subject_id
+
+
+TokenVisitorId = Annotated[UUID, Depends(decode_visitor_id)]
+"""The visitor may have been erased. A route that takes this must check that they exist."""
+
+
+async def authenticate_visitor(visitor_id: TokenVisitorId, session: Session) -> Visitor:
+    return await get_visitor(session, visitor_id=visitor_id)
 
 
 CurrentVisitor = Annotated[Visitor, Depends(authenticate_visitor)]

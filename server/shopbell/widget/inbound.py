@@ -1,14 +1,14 @@
 """Stores a customer's message."""
 
 from datetime import datetime
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shopbell.alerts.service import notify_staff_of_message
 from shopbell.conversations.models import Conversation
 from shopbell.conversations.transitions import apply_customer_message
-from shopbell.customers.models import Customer, Visitor
+from shopbell.customers.models import Customer
 from shopbell.errors import ForbiddenError
 from shopbell.media.attachments import claim_attachments
 from shopbell.messages.models import Message, SenderType
@@ -20,11 +20,11 @@ from shopbell.widget.service import find_visitor_conversation, get_visitor
 
 
 async def receive_customer_message(
-    session: AsyncSession, *, visitor: Visitor, form: InboundMessage, now: datetime
+    session: AsyncSession, *, visitor_id: UUID, form: InboundMessage, now: datetime
 ) -> Message:
-    if (form.store_id, form.visitor_ref) != (visitor.store_id, visitor.id):
+    conversation = await lock_or_create_conversation(session, visitor_id, now)
+    if (form.store_id, form.visitor_ref) != (conversation.store_id, visitor_id):
         raise ForbiddenError("visitor_mismatch", "store_id and visitor_ref must match the token")
-    conversation = await lock_or_create_conversation(session, visitor, now)
     message = Message(
         client_id=form.client_id or uuid4(),
         sender_type=SenderType.CUSTOMER,
@@ -40,8 +40,8 @@ async def receive_customer_message(
     message.attachments = await claim_attachments(
         session,
         references=form.attachments,
-        store_id=visitor.store_id,
-        uploader_id=visitor.id,
+        store_id=conversation.store_id,
+        uploader_id=visitor_id,
         message_id=message.id,
         now=now,
     )
@@ -61,13 +61,14 @@ async def receive_customer_message(
 
 
 async def lock_or_create_conversation(
-    session: AsyncSession, visitor: Visitor, now: datetime
+    session: AsyncSession, visitor_id: UUID, now: datetime
 ) -> Conversation:
-    if conversation := await find_visitor_conversation(session, visitor_id=visitor.id, lock=True):
+    """An erased visitor has no conversation, and `get_visitor` then rejects their token."""
+    if conversation := await find_visitor_conversation(session, visitor_id=visitor_id, lock=True):
         return conversation
     # The visitor's row lock lets only one of several parallel first messages create the rows.
-    await get_visitor(session, visitor_id=visitor.id, lock=True)
-    if conversation := await find_visitor_conversation(session, visitor_id=visitor.id, lock=True):
+    visitor = await get_visitor(session, visitor_id=visitor_id, lock=True)
+    if conversation := await find_visitor_conversation(session, visitor_id=visitor_id, lock=True):
         return conversation
     conversation = Conversation(
         store_id=visitor.store_id,

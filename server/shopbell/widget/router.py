@@ -6,7 +6,7 @@ from shopbell.auth.tokens import Audience
 from shopbell.context import Context, Now, Session, limit_new_sessions
 from shopbell.realtime.connection import serve_socket
 from shopbell.widget import service
-from shopbell.widget.dependencies import CurrentVisitor
+from shopbell.widget.dependencies import CurrentVisitor, TokenVisitorId
 from shopbell.widget.inbound import receive_customer_message
 from shopbell.widget.schemas import (
     InboundMessage,
@@ -33,14 +33,14 @@ async def create_visitor_session(
 
 @router.post("/messages")
 async def send_visitor_message(
-    form: InboundMessage, visitor: CurrentVisitor, context: Context, session: Session, now: Now
+    form: InboundMessage, visitor_id: TokenVisitorId, context: Context, session: Session, now: Now
 ) -> WidgetMessage:
     context.rate_limiter.count_request(
         limit_name="visitor_messages_per_minute",
         limit=context.settings.visitor_messages_per_minute,
-        key=visitor.id,
+        key=visitor_id,
     )
-    message = await receive_customer_message(session, visitor=visitor, form=form, now=now)
+    message = await receive_customer_message(session, visitor_id=visitor_id, form=form, now=now)
     return serialize_widget_message(message, None, context.signer)
 
 

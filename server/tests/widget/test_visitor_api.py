@@ -115,3 +115,9 @@ async def test_seen_position_never_moves_back(agent, visitor, conversation_id, a
 
     conversation = await agent.fetch_conversation(conversation_id)
     assert conversation["customer_read_sequence"] == agent_message["sequence"]
+
+
+async def test_erased_visitor_cannot_send(visitor, conversation_id):
+    await visitor.delete("/widget/customer")
+
+    assert get_error(await visitor.post_message()) == (401, "session_ended")

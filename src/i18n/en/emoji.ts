@@ -1,1 +1,25 @@
-export const emoji = {} as const;
+export const emoji = {
+  title: 'Choose a reaction',
+  search: 'Search emoji',
+  noMatch: { title: 'No emoji found', description: 'Try another word, such as “smile” or “box”.' },
+  categories: {
+    people: 'Smileys and people',
+    nature: 'Animals and nature',
+    food: 'Food and drink',
+    travel: 'Travel and places',
+    activities: 'Activities',
+    objects: 'Objects',
+    symbols: 'Symbols',
+    flags: 'Flags',
+    results: 'Results',
+  },
+  chooseSkinTone: 'Change skin tone',
+  skinTones: {
+    none: 'Default skin tone',
+    light: 'Light skin tone',
+    mediumLight: 'Medium-light skin tone',
+    medium: 'Medium skin tone',
+    mediumDark: 'Medium-dark skin tone',
+    dark: 'Dark skin tone',
+  },
+} as const;

@@ -1,7 +1,8 @@
-import type { ComponentProps } from 'react';
+import { useContext, type ComponentProps } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { createThemedStyles, radii, spacing } from '../theme';
+import { IsSwipedContext } from './swipeContext';
 import { Touchable } from './Touchable';
 
 export function Card({ style, ...props }: ViewProps) {
@@ -9,9 +10,13 @@ export function Card({ style, ...props }: ViewProps) {
   return <View style={[styles.card, style]} {...props} />;
 }
 
-export function TouchableCard({ style, ...props }: ComponentProps<typeof Touchable>) {
+/** Ignores a press while it is swiped aside: that press ends the swipe, or closes the row. */
+export function TouchableCard({ style, onPress, ...props }: ComponentProps<typeof Touchable>) {
   const styles = useStyles();
-  return <Touchable style={[styles.card, style]} {...props} />;
+  const isSwiped = useContext(IsSwipedContext);
+  return (
+    <Touchable onPress={isSwiped ? undefined : onPress} style={[styles.card, style]} {...props} />
+  );
 }
 
 const useStyles = createThemedStyles(colors =>

@@ -1,20 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
 import { spacing, useColors } from '../theme';
 
-export function Spinner() {
+interface SpinnerProps {
+  padding?: number;
+}
+
+export function Spinner({ padding = spacing.lg }: SpinnerProps) {
   const { t } = useTranslation();
   const colors = useColors();
   return (
     <ActivityIndicator
       aria-label={t('common.loading')}
       color={colors.textMuted}
-      style={styles.spinner}
+      style={{ padding }}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  spinner: { padding: spacing.lg },
-});

@@ -6,6 +6,7 @@ import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/R
 import { useServices } from '../native/services';
 import { COMPACT_FONT_SCALE, radii, spacing, toneColors, useColors, type Tone } from '../theme';
 import { Icon } from './Icon';
+import { IsSwipedContext } from './swipeContext';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -32,6 +33,7 @@ export function SwipeableRow({ itemId, actions, children }: SwipeableRowProps) {
   const isRevealed = revealedItemId === itemId;
   useLayoutEffect(() => {
     swipeable.current?.reset();
+    setRevealedItemId(null);
   }, [itemId]);
 
   // The container always has its final width, because the swipe distance is measured from it.
@@ -75,7 +77,7 @@ export function SwipeableRow({ itemId, actions, children }: SwipeableRowProps) {
       ref={swipeable}
       renderRightActions={renderActions}
     >
-      {children}
+      <IsSwipedContext value={isRevealed}>{children}</IsSwipedContext>
     </Swipeable>
   );
 }

@@ -1,33 +1,30 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { useAppDispatch } from '../state/hooks';
-import { loadNewerMessages, loadOlderMessages } from './threadThunks';
+import type { AppThunk } from '../state/store';
 
-interface HistoryPaging {
-  hasFailed: boolean;
-  loadOlder: () => void;
-  loadNewer: () => void;
+export interface HistoryPaging {
+  status: 'idle' | 'loading' | 'failed';
+  loadPage: () => void;
 }
 
-/** Loads one page of history at a time. */
-export function useHistoryPaging(conversationId: string): HistoryPaging {
+/** Loads one page of history at a time, in one direction, while `hasMore` is true. */
+export function useHistoryPaging(
+  createRequest: () => AppThunk<Promise<void>>,
+  hasMore: boolean
+): HistoryPaging {
   const dispatch = useAppDispatch();
-  const pendingLoaders = useRef(new Set<typeof loadOlderMessages>());
-  const [hasFailed, setHasFailed] = useState(false);
+  const [status, setStatus] = useState<HistoryPaging['status']>('idle');
 
-  async function loadPage(loader: typeof loadOlderMessages): Promise<void> {
-    if (pendingLoaders.current.has(loader)) {
-      return;
+  function loadPage(): void {
+    if (hasMore && status !== 'loading') {
+      setStatus('loading');
+      dispatch(createRequest()).then(
+        () => setStatus('idle'),
+        () => setStatus('failed')
+      );
     }
-    pendingLoaders.current.add(loader);
-    setHasFailed(false);
-    await dispatch(loader(conversationId)).catch(() => setHasFailed(true));
-    pendingLoaders.current.delete(loader);
   }
 
-  return {
-    hasFailed,
-    loadOlder: () => void loadPage(loadOlderMessages),
-    loadNewer: () => void loadPage(loadNewerMessages),
-  };
+  return { status: hasMore ? status : 'idle', loadPage };
 }

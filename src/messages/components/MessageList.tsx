@@ -15,11 +15,12 @@ import { summarizeMessage } from '../messageSummary';
 import { getDisplayedRange, type Thread } from '../thread';
 import { selectDisplayedMessages } from '../threadSelectors';
 import { returnedToEnd } from '../threadsSlice';
+import { loadNewerMessages, loadOlderMessages } from '../threadThunks';
 import { buildTimelineRows, type TimelineRow } from '../timelineRows';
 import { useHistoryPaging } from '../useHistoryPaging';
 import { useReadTracking } from '../useReadTracking';
 import { useTimelineScroll } from '../useTimelineScroll';
-import { HistoryEdge } from './HistoryEdge';
+import { HistoryStatus } from './HistoryStatus';
 import { MessageBubble } from './MessageBubble';
 import { OutboxBubble } from './OutboxBubble';
 import { ScrollToEndButton } from './ScrollToEndButton';
@@ -59,7 +60,8 @@ export function MessageList({
   const isLoaded = thread.cursor !== null;
   const hasOlderMessages = getDisplayedRange(thread).first > 1;
 
-  const paging = useHistoryPaging(conversationId);
+  const olderPages = useHistoryPaging(() => loadOlderMessages(conversationId), hasOlderMessages);
+  const newerPages = useHistoryPaging(() => loadNewerMessages(conversationId), isDetached);
   const scroll = useTimelineScroll({ isDetached, startsAtEnd: targetSequence === undefined });
   const firstUnreadCount = useReadTracking(
     conversationId,
@@ -135,29 +137,17 @@ export function MessageList({
         keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'none'}
         keyboardShouldPersistTaps="handled"
         keyExtractor={getRowKey}
-        ListFooterComponent={
-          isDetached ? (
-            <HistoryEdge hasFailed={paging.hasFailed} hasMore onRetry={paging.loadNewer} />
-          ) : null
-        }
-        ListHeaderComponent={
-          isLoaded ? (
-            <HistoryEdge
-              hasFailed={paging.hasFailed}
-              hasMore={hasOlderMessages}
-              onRetry={paging.loadOlder}
-            />
-          ) : null
-        }
         maintainVisibleContentPosition={POSITION_OPTIONS}
         onContentSizeChange={scroll.handleSizeChange}
-        onEndReached={paging.loadNewer}
+        onEndReached={newerPages.loadPage}
         onScroll={scroll.handleScroll}
-        onStartReached={paging.loadOlder}
+        onStartReached={olderPages.loadPage}
         onStartReachedThreshold={1}
         ref={scroll.listRef}
         renderItem={renderRow}
       />
+      <HistoryStatus edge="top" paging={olderPages} />
+      <HistoryStatus edge="bottom" paging={newerPages} />
       {!scroll.isAtEnd && (
         <ScrollToEndButton conversationId={conversationId} onPress={scrollToEnd} />
       )}

@@ -74,7 +74,7 @@ export function ActivityLine({ message }: { message: Message }) {
 
 const useStyles = createThemedStyles(colors =>
   StyleSheet.create({
-    start: { paddingHorizontal: spacing.lg, textAlign: 'center' },
+    start: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg, textAlign: 'center' },
     day: { paddingBottom: spacing.xs, paddingTop: spacing.lg, textAlign: 'center' },
     marker: {
       alignItems: 'center',

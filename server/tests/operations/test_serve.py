@@ -133,3 +133,10 @@ async def test_shutdown_closes_sockets_and_finishes_a_request_in_progress(api, a
     await api.process.stop(signal.SIGTERM)
 
     assert ((await upload).status_code, api.socket.close_code) == (201, 1012)
+
+
+async def test_frame_over_16_kb_closes_the_socket(api):
+    await api.socket.send("x" * (16 * 1024 + 1))
+
+    await api.socket.wait_closed()
+    assert api.socket.close_code == 1009

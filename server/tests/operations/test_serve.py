@@ -68,6 +68,12 @@ async def api(settings, agent, trusted_proxies, tmp_path):
             yield SimpleNamespace(process=process, client=client, socket=socket)
 
 
+async def stop_api(api):
+    # An idle client does not answer the TLS shutdown, and the server would wait for it.
+    await api.client.aclose()
+    await api.process.stop()
+
+
 async def test_message_travels_over_https_and_wss(conversation_id, api):
     response = await api.client.post(
         f"/conversations/{conversation_id}/messages",
@@ -86,7 +92,7 @@ async def test_message_travels_over_https_and_wss(conversation_id, api):
 async def test_client_address_comes_only_from_a_trusted_proxy(api, expected_address):
     headers = {"X-Forwarded-For": f"198.51.100.1, {REMOTE_ADDRESS}"}
     response = await api.client.get("/me", headers=headers)
-    await api.process.stop()
+    await stop_api(api)
 
     records_by_id = {record.get("request_id"): record for record in api.process.read_log_records()}
     record = records_by_id[response.headers["X-Request-ID"]]
@@ -103,7 +109,7 @@ async def test_log_has_no_token_signed_url_or_message_text(api, server, agent, c
     async with server.begin_transaction() as session:
         await session.execute(text("""UPDATE conversations SET last_message = '"confidential"'"""))
     await api.client.get(f"/conversations/{conversation_id}")
-    await api.process.stop()
+    await stop_api(api)
 
     log = api.process.log_path.read_text()
     assert "ValidationError" in log

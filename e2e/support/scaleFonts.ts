@@ -20,7 +20,9 @@ export function scaleFonts(fontScale: number): HTMLStyleElement {
     return Infinity;
   }
 
-  const textElements = document.querySelectorAll<HTMLElement>('[dir="auto"], input, textarea');
+  const textElements = document.querySelectorAll<HTMLElement>(
+    '[dir="auto"], [dir="auto"] :is(span, a), input, textarea'
+  );
   const rules = [...textElements].map((element, index) => {
     const { fontSize, lineHeight } = getComputedStyle(element);
     const scale = Math.min(fontScale, findMaxScale(element));

@@ -43,7 +43,8 @@ function sumCharacterCodes(text: string): number {
 function formatInitials(name: string): string {
   const initials = name.split(/\s+/).flatMap(word => word.match(/[\p{L}\p{N}]/u) ?? []);
   const firstAndLast = initials.length > 1 ? [initials[0], initials.at(-1)] : initials;
-  return firstAndLast.join('').toUpperCase();
+  // The zero-width non-joiner keeps two Arabic initials from forming a word.
+  return firstAndLast.join('\u200c').toUpperCase();
 }
 
 const styles = StyleSheet.create({

@@ -3,7 +3,15 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { createThemedStyles, radii, sizes, spacing, typography, useColors } from '../theme';
+import {
+  createThemedStyles,
+  radii,
+  sizes,
+  spacing,
+  typography,
+  useActiveColorScheme,
+  useColors,
+} from '../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
@@ -27,6 +35,7 @@ export function SearchField({ style, ...inputProps }: SearchFieldProps) {
         aria-label={inputProps.placeholder}
         autoCapitalize="none"
         autoCorrect={false}
+        keyboardAppearance={useActiveColorScheme()}
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.textMuted}
         returnKeyType="search"

@@ -1,7 +1,14 @@
 import { useState, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
-import { createThemedStyles, radii, spacing, typography, useColors } from '../theme';
+import {
+  createThemedStyles,
+  radii,
+  spacing,
+  typography,
+  useActiveColorScheme,
+  useColors,
+} from '../theme';
 import { Text } from './Text';
 
 interface TextFieldProps extends TextInputProps {
@@ -31,6 +38,7 @@ export function TextField({ label, hint, error, counter, style, ...inputProps }:
       </View>
       <TextInput
         aria-label={label}
+        keyboardAppearance={useActiveColorScheme()}
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.textMuted}
         selectionColor={colors.accent}

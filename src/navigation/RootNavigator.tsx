@@ -1,28 +1,15 @@
-import { useMemo } from 'react';
-
 import { selectAuth } from '../auth/authSlice';
 import { NotLinkedScreen } from '../screens/NotLinkedScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { StoreChoiceScreen } from '../screens/StoreChoiceScreen';
 import { useAppSelector } from '../state/hooks';
-import { ActiveStoreContext, type ActiveStore } from '../stores/activeStore';
+import { ActiveStoreContext, selectActiveStore } from '../stores/activeStore';
 import { StoreNavigator } from './StoreNavigator';
 
 /** Chooses the screen that the session's state allows. */
 export function RootNavigator() {
-  const { profile, activeStoreId, revokedStoreName, signInStatus } = useAppSelector(selectAuth);
-  const activeStore = useMemo((): ActiveStore | undefined => {
-    const membership = profile?.memberships.find(({ store_id }) => store_id === activeStoreId);
-    return profile && membership
-      ? {
-          storeId: membership.store_id,
-          agent: profile.agent,
-          membership,
-          isAdmin: membership.role === 'admin',
-          hasOtherStores: profile.memberships.length > 1,
-        }
-      : undefined;
-  }, [profile, activeStoreId]);
+  const { profile, revokedStoreName, signInStatus } = useAppSelector(selectAuth);
+  const activeStore = useAppSelector(selectActiveStore);
 
   if (activeStore) {
     return (

@@ -3,7 +3,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Conversation } from '../../api/conversationApi';
 import { Avatar } from '../../components/Avatar';
@@ -13,6 +13,7 @@ import { useSheet } from '../../components/Sheet';
 import { StackHeader } from '../../components/StackHeader';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useIsCompactLayout } from '../../components/useIsCompactLayout';
 import { CustomerSheet } from '../../customers/components/CustomerSheet';
 import { formatCustomerName, getFirstName } from '../../customers/customerName';
 import { useAppSelector } from '../../state/hooks';
@@ -24,9 +25,6 @@ import { STATUS_TONES } from '../statusTones';
 import { useConversationActions } from '../useConversationActions';
 import { AssignSheet } from './AssignSheet';
 
-/** Below this width, in points at normal text size, labelled buttons leave no room for the name. */
-const MIN_WIDTH_FOR_LABELS = 360;
-
 interface ConversationHeaderProps {
   conversation: Conversation;
 }
@@ -34,7 +32,7 @@ interface ConversationHeaderProps {
 export function ConversationHeader({ conversation }: ConversationHeaderProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
+  const isCompact = useIsCompactLayout();
   const { agent } = useActiveStore();
   const getAgentName = useAgentNames();
   const { toggleClosed } = useConversationActions(conversation);
@@ -104,7 +102,7 @@ export function ConversationHeader({ conversation }: ConversationHeaderProps) {
             </Text>
           </View>
         </Touchable>
-        {width / fontScale >= MIN_WIDTH_FOR_LABELS ? (
+        {!isCompact ? (
           <>
             <Button {...assignProps} size="compact" variant="secondary" />
             <Button

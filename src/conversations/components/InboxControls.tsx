@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
+import { IconButton } from '../../components/IconButton';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Sheet, useSheet } from '../../components/Sheet';
+import { useIsCompactLayout } from '../../components/useIsCompactLayout';
 import { selectInboxView } from '../../preferences/preferencesSlice';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { spacing } from '../../theme';
@@ -22,6 +24,8 @@ export function InboxControls() {
   const view = useAppSelector(selectInboxView);
   const count = useAppSelector(selectMyUnreadConversationCount);
   const sortSheet = useSheet();
+  const isCompact = useIsCompactLayout();
+  const sortLabel = t('inbox.sort.label', { name: t(`inbox.sort.${view.sort}.name`) });
   return (
     <View style={styles.controls}>
       <SegmentedControl
@@ -43,12 +47,21 @@ export function InboxControls() {
         label={t('inbox.unread')}
         onPress={() => dispatch(changeInboxView({ unread: !view.unread }))}
       />
-      <Chip
-        accessibilityLabel={t('inbox.sort.label', { name: t(`inbox.sort.${view.sort}.name`) })}
-        icon={ArrowDownUp}
-        label={t(`inbox.sort.${view.sort}.chip`)}
-        onPress={sortSheet.open}
-      />
+      {isCompact ? (
+        <IconButton
+          icon={ArrowDownUp}
+          label={sortLabel}
+          onPress={sortSheet.open}
+          variant="outlined"
+        />
+      ) : (
+        <Chip
+          accessibilityLabel={sortLabel}
+          icon={ArrowDownUp}
+          label={t(`inbox.sort.${view.sort}.chip`)}
+          onPress={sortSheet.open}
+        />
+      )}
       <Sheet controller={sortSheet} title={t('inbox.sort.title')}>
         <ListGroup>
           {SORTS.map(sort => (

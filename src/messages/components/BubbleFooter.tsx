@@ -48,6 +48,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     gap: spacing.xs,
     maxWidth: '85%',
+    paddingBottom: 2,
     paddingHorizontal: spacing.xs,
   },
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Message } from '../../api/messageApi';
 import { IconButton } from '../../components/IconButton';
+import { useDiscardConfirmation } from '../../components/useDiscardConfirmation';
 import { canSendContent, cleanText } from '../messageRules';
 import { useMessageChange } from '../useMessageChange';
 import { ComposerField } from './ComposerField';
@@ -25,15 +26,14 @@ export function EditComposer({ edit, onChange }: EditComposerProps) {
   const { t } = useTranslation();
   const requestChange = useMessageChange();
   const { message, text } = edit;
+  const body = cleanText(text);
+  const isChanged = body !== (message.body ?? '');
+  const { discardSheet } = useDiscardConfirmation(isChanged);
 
   async function saveEdit(): Promise<void> {
-    const body = cleanText(text);
     onChange(null);
     // A refused edit returns to the field, so that the typed text is not lost.
-    if (
-      body !== (message.body ?? '') &&
-      !(await requestChange(message.id, { kind: 'edit', body }))
-    ) {
+    if (isChanged && !(await requestChange(message.id, { kind: 'edit', body }))) {
       onChange(edit);
     }
   }
@@ -63,6 +63,7 @@ export function EditComposer({ edit, onChange }: EditComposerProps) {
         }
         value={text}
       />
+      {discardSheet}
     </ComposerFrame>
   );
 }

@@ -1,6 +1,7 @@
 import type { ApiClient } from './ApiClient';
 import { ApiError } from './ApiError';
 import type { Attachment } from './messageApi';
+import type { Schemas } from './schemas';
 
 export const UPLOAD_STALL_TIMEOUT_MS = 30_000;
 
@@ -42,4 +43,23 @@ export async function uploadFile(
     clearTimeout(stallTimer);
     signal.removeEventListener('abort', abortUpload);
   }
+}
+
+/** Returns the attachment with newly signed URLs. */
+export function renewAttachment(api: ApiClient, mediaId: string): Promise<Attachment> {
+  return api.get(`/media/${mediaId}/url`);
+}
+
+/** Returns the attachments of the conversation's 50 newest messages that have any. */
+export async function listAttachments(
+  api: ApiClient,
+  conversationId: string
+): Promise<Attachment[]> {
+  const { items } = await api.get<Schemas['MessageList']>(`/conversations/${conversationId}/media`);
+  return items.flatMap(({ attachments }) => attachments);
+}
+
+/** The server renders page `pageNumber`, counted from 1, as a JPEG. */
+export function buildPdfPageUrl({ url }: Attachment, pageNumber: number): string {
+  return url.replace('?', `/pages/${pageNumber}?`);
 }

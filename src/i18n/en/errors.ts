@@ -24,4 +24,17 @@ export const errors = {
   pin_limit_exceeded: 'A chat can have up to 20 pinned messages. Unpin one first.',
   reaction_limit_exceeded: 'You can add up to 20 reactions to a message.',
   invalid_emoji: "That emoji can't be used as a reaction.",
+  file_too_large: 'File too large (max 10 MB for photos, 100 MB for videos, 25 MB for documents).',
+  unsupported_file_type:
+    'You can send JPEG, PNG, WebP, GIF, HEIC, MP4, MOV, WebM, PDF, Word, Excel and TXT files.',
+  file_damaged: 'A file is empty or damaged.',
+  file_missing: "A file didn't upload. Attach it again.",
+  image_too_large: 'A photo has too many pixels (max 120 megapixels).',
+  local_file_missing: 'A file is no longer on this phone. Attach it again.',
+  upload_expired: 'A file is no longer available. Attach it again.',
+  upload_quota_exceeded: "Today's upload limit has been reached.",
+  storage_unavailable: 'Files are briefly unavailable. Please try again.',
+  media_not_found: 'This file was deleted.',
+  media_load_failed: 'Try again, or use Share to open it in another app.',
+  download_failed: "The file couldn't be downloaded. Please try again.",
 } as const;

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { ErrorState } from '../../components/ErrorState';
+import { describeErrorCode } from '../../i18n/describeError';
+import type { MediaKind } from '../../native/mediaServices';
+import { useColors } from '../../theme';
+
+export function LoadingOverlay() {
+  const { t } = useTranslation();
+  const colors = useColors();
+  return (
+    <View style={[styles.overlay, styles.inert]}>
+      <ActivityIndicator aria-label={t('common.loading')} color={colors.textPrimary} size="large" />
+    </View>
+  );
+}
+
+interface FailureOverlayProps {
+  kind: MediaKind;
+  errorCode: string;
+  onRetry: () => void;
+}
+
+export function FailureOverlay({ kind, errorCode, onRetry }: FailureOverlayProps) {
+  const { t } = useTranslation();
+  return (
+    <View style={[styles.overlay, styles.transparentToTouches]}>
+      <View role="alert">
+        <ErrorState
+          description={describeErrorCode(errorCode)}
+          onRetry={onRetry}
+          title={t(`media.viewer.failed.${kind}`)}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { inset: 0, justifyContent: 'center', position: 'absolute' },
+  inert: { pointerEvents: 'none' },
+  transparentToTouches: { pointerEvents: 'box-none' },
+});

@@ -1,17 +1,14 @@
-import { getDefaultCameraDevice, VisionCamera } from 'react-native-vision-camera';
+import { VisionCamera } from 'react-native-vision-camera';
 
 import type { Camera, CaptureDevice } from '../cameraServices';
 
 export const camera: Camera = {
   async listLenses() {
-    const lenses = [];
-    for (const position of ['back', 'front'] as const) {
-      const device = await getDefaultCameraDevice(position);
-      if (device) {
-        lenses.push({ position, hasFlash: device.hasFlash });
-      }
-    }
-    return lenses;
+    const factory = await VisionCamera.createDeviceFactory();
+    return (['back', 'front'] as const).flatMap(position => {
+      const device = factory.getDefaultCamera(position);
+      return device ? [{ position, hasFlash: device.hasFlash }] : [];
+    });
   },
 
   getPermission: device =>

@@ -60,6 +60,12 @@ export class FakeServer {
     return [...this.messageById.values()].filter(item => item.conversation_id === conversationId);
   }
 
+  listAgentBodies(conversationId: string): (string | null)[] {
+    return this.listMessages(conversationId)
+      .filter(({ sender_agent_id }) => sender_agent_id === this.profile.agent.id)
+      .map(({ body }) => body);
+  }
+
   /** Creates a conversation that starts with one customer message for each of `bodies`. */
   createConversation(overrides: Partial<Conversation> = {}, bodies = ['Hello']): Conversation {
     const id = overrides.id ?? generateId('conversation');

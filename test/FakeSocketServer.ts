@@ -12,7 +12,7 @@ export class FakeSocketServer {
   /** While false, each new connection fails. */
   isReachable = true;
   /** Decides when a frame arrives. Never calling `deliver` drops the frame. */
-  scheduleDelivery: (deliver: () => void, event: ServerEvent) => void = deliver =>
+  scheduleDelivery: (deliver: () => void, socket: FakeWebSocket) => void = deliver =>
     void Promise.resolve().then(deliver);
   private readonly storeIdBySocket = new Map<FakeWebSocket, string | null>();
 
@@ -74,7 +74,7 @@ export class FakeSocketServer {
       if (!socket.isClosed) {
         socket.emitFrame(event);
       }
-    }, event);
+    }, socket);
   }
 
   private closeSocket(socket: FakeWebSocket, code?: number): void {

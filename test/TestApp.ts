@@ -1,21 +1,24 @@
+import { act } from '@testing-library/react-native';
+
 import { signIn } from '../src/auth/sessionThunks';
 import { draftChanged, type DraftContent } from '../src/drafts/draftsSlice';
 import { selectDisplayedMessages } from '../src/messages/threadSelectors';
 import { threadOpened } from '../src/messages/threadsSlice';
 import { resyncConversation } from '../src/messages/threadThunks';
+import type { Services } from '../src/native/services';
 import { queueDraft } from '../src/outbox/outboxThunks';
 import { createRuntime } from '../src/state/createRuntime';
 import type { AppDispatch, AppStore, RootState } from '../src/state/store';
 import { requireActiveStoreId } from '../src/stores/activeStore';
 import { openStore } from '../src/stores/openStore';
 import { advanceTime } from './advanceTime';
-import { STORE_ID } from './builders';
+import { CONVERSATION_ID, STORE_ID } from './builders';
 import { createTestServices, type TestServices } from './createTestServices';
 import { FakeServer } from './FakeServer';
 
 const runningApps = new Set<TestApp>();
 
-afterEach(() => runningApps.forEach(app => app.stop()));
+afterEach(() => act(() => runningApps.forEach(app => app.stop())));
 
 /** The real runtime (store, sync, outbox and persistence) without views, on a fake phone. */
 export class TestApp {
@@ -36,8 +39,8 @@ export class TestApp {
   }
 
   /** Starts with whatever the phone's storage holds. */
-  async start(): Promise<void> {
-    const runtime = createRuntime(this.services);
+  async start(services: Services = this.services): Promise<void> {
+    const runtime = createRuntime(services);
     this.store = runtime.store;
     this.stopRuntime = runtime.start();
     runningApps.add(this);
@@ -57,20 +60,25 @@ export class TestApp {
 
   async setOnline(isOnline: boolean): Promise<void> {
     this.server.setReachable(isOnline);
-    void Promise.resolve().then(() => this.services.network.setValue(isOnline));
+    act(() => this.services.network.setValue(isOnline));
+    await advanceTime();
+  }
+
+  async setForeground(isForeground: boolean): Promise<void> {
+    act(() => this.services.lifecycle.setValue(isForeground));
     await advanceTime();
   }
 
   /** Does what the conversation screen does when it gets focus, but marks nothing as read. */
   async openConversation(conversationId: string): Promise<void> {
-    this.dispatch(threadOpened({ conversationId, openedAtMs: Date.now() }));
+    act(() => void this.dispatch(threadOpened({ conversationId, openedAtMs: Date.now() })));
     this.dispatch(resyncConversation(conversationId)).catch(() => undefined);
     await advanceTime();
   }
 
   changeDraft(conversationId: string, content: Partial<DraftContent>): void {
     const storeId = requireActiveStoreId(this.state);
-    this.dispatch(draftChanged({ conversationId, storeId, ...content }));
+    act(() => void this.dispatch(draftChanged({ conversationId, storeId, ...content })));
   }
 
   async sendMessage(
@@ -79,13 +87,24 @@ export class TestApp {
     content: Partial<DraftContent> = {}
   ): Promise<void> {
     this.changeDraft(conversationId, { text, ...content });
-    this.dispatch(queueDraft(conversationId));
+    act(() => this.dispatch(queueDraft(conversationId)));
     await advanceTime();
   }
 
   listDisplayedBodies(conversationId: string): (string | null)[] {
     return selectDisplayedMessages(this.state, conversationId).map(({ body }) => body);
   }
+}
+
+/** Starts a signed-in app with one open chat, `CONVERSATION_ID`, of customer messages. */
+export async function startAppInChat(
+  bodies = ['Hello'],
+  server = new FakeServer()
+): Promise<TestApp> {
+  server.createConversation({ id: CONVERSATION_ID }, bodies);
+  const app = await startSignedInApp(server);
+  await app.openConversation(CONVERSATION_ID);
+  return app;
 }
 
 /** Starts the runtime, signs in as `server.profile`, opens `STORE_ID` and waits for the sync. */

@@ -42,6 +42,16 @@ export function buildProfile(overrides: Partial<Profile> = {}): Profile {
   };
 }
 
+export function buildTwoStoreProfile(): Profile {
+  const otherMembership = buildMembership({ store_id: OTHER_STORE_ID, store_name: 'Kite Goods' });
+  return buildProfile({ memberships: [buildMembership(), otherMembership] });
+}
+
+/** Returns "1", "2", and so on: bodies that equal their messages' sequences. */
+export function buildNumberedBodies(count: number): string[] {
+  return Array.from({ length: count }, (_, index) => String(index + 1));
+}
+
 export function buildMember(overrides: Partial<Member> = {}): Member {
   return {
     agent_id: COLLEAGUE_ID,

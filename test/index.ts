@@ -5,4 +5,4 @@ export * from './builders';
 export { createTestServices } from './createTestServices';
 export { ConnectionError, HttpError } from './FakeHttp';
 export { FakeServer } from './FakeServer';
-export { startSignedInApp, TestApp } from './TestApp';
+export { startAppInChat, startSignedInApp, TestApp } from './TestApp';

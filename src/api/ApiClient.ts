@@ -42,21 +42,20 @@ export class ApiClient {
     return this.sendRequest({ method: 'DELETE', url });
   }
 
-  /** Keeps responses for the previous agent or store out of the next one's state. */
+  /**
+   * Keeps responses for the previous agent or store out of the next one's state.
+   * A request with its own `signal` is left to its caller, so that sends outlive a store switch.
+   */
   cancelPendingRequests(): void {
     this.pendingRequests.forEach(controller => controller.abort());
   }
 
-  private async sendRequest<Result>({ signal, ...config }: RequestOptions): Promise<Result> {
+  private async sendRequest<Result>(config: RequestOptions): Promise<Result> {
     const controller = new AbortController();
-    const abortRequest = () => controller.abort();
     this.pendingRequests.add(controller);
-    signal?.addEventListener('abort', abortRequest);
-    if (signal?.aborted) {
-      abortRequest();
-    }
     try {
-      const result = await this.sendWithToken<Result>({ ...config, signal: controller.signal });
+      const signal = config.signal ?? controller.signal;
+      const result = await this.sendWithToken<Result>({ ...config, signal });
       this.observer.onSuccess();
       return result;
     } catch (cause) {
@@ -64,7 +63,6 @@ export class ApiClient {
       this.observer.onError(error);
       throw error;
     } finally {
-      signal?.removeEventListener('abort', abortRequest);
       this.pendingRequests.delete(controller);
     }
   }

@@ -14,9 +14,17 @@ export class ApiError extends Error {
     this.name = 'ApiError';
   }
 
-  /** Whether the same request can succeed later. A 401 can, after the agent signs in again. */
+  /**
+   * Whether the same request can succeed later. A 401 can, after the agent signs in again.
+   * So can a 4xx without a code, which comes from a proxy and not from the API.
+   */
   get isTransient(): boolean {
-    return this.status === null || this.status >= 500 || [401, 408, 429].includes(this.status);
+    return (
+      this.status === null ||
+      this.status >= 500 ||
+      [401, 408, 429].includes(this.status) ||
+      this.code === 'unexpected_error'
+    );
   }
 }
 

@@ -2,7 +2,7 @@ import type { AxiosInstance } from 'axios';
 
 import type { AuthorizationGrant, RefreshTokenStorage } from '../native/deviceServices';
 import { ApiError, convertToApiError } from './ApiError';
-import { createSession, deleteSession, refreshSession, type TokenPair } from './sessionApi';
+import { createSession, deleteSession, refreshSession } from './sessionApi';
 
 /** Holds the access token in memory and the refresh token in the keychain. */
 export class SessionTokens {
@@ -10,6 +10,8 @@ export class SessionTokens {
   private pendingRefresh: Promise<string> | null = null;
   /** Changes with each session, so that a late refresh cannot restore an ended one. */
   private sessionIndex = 0;
+  /** Keeps a request that starts during sign-out from using the token before it is deleted. */
+  private hasSessionEnded = false;
 
   constructor(
     private readonly transport: AxiosInstance,
@@ -19,22 +21,29 @@ export class SessionTokens {
 
   async startSession(grant: AuthorizationGrant): Promise<void> {
     this.forgetAccessToken();
-    await this.saveTokens(await createSession(this.transport, grant));
+    const tokens = await createSession(this.transport, grant);
+    await this.storage.writeToken(tokens.refresh_token);
+    this.accessToken = tokens.access_token;
+    this.hasSessionEnded = false;
   }
 
   /** Erases the tokens. The server is told in the background, so this also works offline. */
   async endSession(): Promise<void> {
     this.forgetAccessToken();
-    const refreshToken = await this.storage.readToken();
-    await this.storage.deleteToken();
+    this.hasSessionEnded = true;
+    const refreshToken = await this.storage.readToken().catch(() => null);
     if (refreshToken !== null) {
       // On failure the server session expires unused: nobody holds its token any more.
       deleteSession(this.transport, refreshToken).catch(() => undefined);
     }
+    await this.storage.deleteToken();
   }
 
   /** Concurrent callers share one refresh. */
   async getAccessToken(): Promise<string> {
+    if (this.hasSessionEnded) {
+      throw new ApiError('cancelled');
+    }
     if (this.accessToken !== null) {
       return this.accessToken;
     }
@@ -64,10 +73,11 @@ export class SessionTokens {
         throw new ApiError('session_ended', 401);
       }
       const tokens = await refreshSession(this.transport, refreshToken);
-      if (sessionIndex !== this.sessionIndex) {
-        throw new ApiError('cancelled');
-      }
-      await this.saveTokens(tokens);
+      this.assertSameSession(sessionIndex);
+      // If the write fails, the stored token stays valid, because its successor is never used.
+      await this.storage.writeToken(tokens.refresh_token).catch(() => undefined);
+      this.assertSameSession(sessionIndex);
+      this.accessToken = tokens.access_token;
       return tokens.access_token;
     } catch (cause) {
       const error = convertToApiError(cause);
@@ -79,11 +89,9 @@ export class SessionTokens {
     }
   }
 
-  private async saveTokens(tokens: TokenPair): Promise<void> {
-    const sessionIndex = this.sessionIndex;
-    await this.storage.writeToken(tokens.refresh_token);
-    if (sessionIndex === this.sessionIndex) {
-      this.accessToken = tokens.access_token;
+  private assertSameSession(sessionIndex: number): void {
+    if (sessionIndex !== this.sessionIndex) {
+      throw new ApiError('cancelled');
     }
   }
 

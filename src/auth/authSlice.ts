@@ -9,7 +9,8 @@ import {
   storeOpened,
 } from '../state/sharedActions';
 
-export type SignInStatus = 'idle' | 'inProgress' | 'cancelled' | 'failed' | 'expired';
+export type SignInStatus =
+  'idle' | 'inProgress' | 'cancelled' | 'failed' | 'expired' | 'deletionRequested';
 
 interface AuthState {
   /** False until the stored session has been read. */

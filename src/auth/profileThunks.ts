@@ -2,7 +2,7 @@ import { getProfile, type Profile } from '../api/profileApi';
 import { resourceApi } from '../state/resourceApi';
 import { activeStoreRevoked, profileReceived } from '../state/sharedActions';
 import type { AppThunk } from '../state/store';
-import { openStore } from '../stores/openStore';
+import { openOnlyStore } from '../stores/openStore';
 
 export function refreshProfile(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { api }) => {
@@ -26,11 +26,6 @@ export function applyProfile(profile: Profile): AppThunk<Promise<void>> {
       dispatch(resourceApi.util.resetApiState());
       await services.files.clearCaches();
     }
-
-    const { auth } = getState();
-    const onlyStoreId = storeIds.length === 1 ? storeIds[0] : undefined;
-    if (onlyStoreId && auth.activeStoreId === null && auth.revokedStoreName === null) {
-      await dispatch(openStore(onlyStoreId));
-    }
+    await dispatch(openOnlyStore());
   };
 }

@@ -5,7 +5,7 @@ import { preferencesRestored } from '../preferences/preferencesSlice';
 import { resourceApi } from '../state/resourceApi';
 import { sessionEnded, sessionStarted } from '../state/sharedActions';
 import type { AppThunk } from '../state/store';
-import { openStore } from '../stores/openStore';
+import { openOnlyStore, openStore } from '../stores/openStore';
 import { restorationFinished, signInFailed, signInStatusChanged } from './authSlice';
 import { applyProfile, refreshProfile } from './profileThunks';
 
@@ -20,8 +20,12 @@ export function restoreSession(): AppThunk<Promise<void>> {
         if (activeStoreId) {
           await dispatch(openStore(activeStoreId));
         }
+        await dispatch(openOnlyStore());
         dispatch(refreshProfile()).catch(() => undefined);
       }
+    } catch (error) {
+      // The outbox and the drafts stay in storage, and the next sign-in reads them again.
+      dispatch(signInFailed(convertToApiError(error).code));
     } finally {
       dispatch(restorationFinished());
     }
@@ -50,16 +54,12 @@ export function signIn(): AppThunk<Promise<void>> {
 
 /** Erases everything of the agent from this phone, including unsent messages. */
 export function signOut(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { services }) => {
-    await dispatch(endSession({ isExpired: false }));
-    await services.files.deleteFilesExcept([]);
-  };
+  return endSession({ isExpired: false });
 }
 
 /** Keeps the outbox and the drafts in storage, for the same agent's next sign-in. */
 export function expireSession(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { persistence }) => {
-    await persistence.waitForWrites();
+  return async (dispatch, getState) => {
     if (getState().auth.profile) {
       await dispatch(endSession({ isExpired: true }));
     }
@@ -77,12 +77,15 @@ function startSession(profile: Profile): AppThunk<Promise<void>> {
 function endSession({ isExpired }: { isExpired: boolean }): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { api, persistence, services, tokens }) => {
     api.cancelPendingRequests();
-    dispatch(sessionEnded({ isExpired }));
-    await Promise.all([
+    const erasures = [
       tokens.endSession(),
       persistence.eraseSession({ keepAgentData: isExpired }),
       services.files.clearCaches(),
-    ]);
+      isExpired ? Promise.resolve() : services.files.deleteFilesExcept([]),
+    ];
+    dispatch(sessionEnded({ isExpired }));
+    // A failure must not stop the other erasures. Another agent's sign-in repeats them.
+    await Promise.allSettled(erasures);
     // By now the screens have unmounted, so their queries do not refetch.
     dispatch(resourceApi.util.resetApiState());
   };

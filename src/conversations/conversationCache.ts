@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 
 import type { RootState } from '../state/store';
 import { selectInboxIds } from './conversationSelectors';
@@ -13,16 +14,27 @@ export type ConversationCache = Pick<
   'byId' | 'readCountById' | 'pendingReadById' | 'erasureCheckedAt'
 >;
 
-/** Keeps the top of the current view, the newest chats, and every chat that the agent works on. */
-export const buildConversationCache = createSelector(
+/** The result keeps its identity on a keystroke, which therefore does not rewrite the cache. */
+const selectActiveConversationIds = createSelector(
   [
-    (state: RootState) => state.conversations,
-    selectInboxIds,
     (state: RootState) => state.threads.byConversationId,
     (state: RootState) => state.outbox.items,
     (state: RootState) => state.drafts,
   ],
-  (conversations, inboxIds, threads, outboxItems, drafts): ConversationCache => {
+  (threads, outboxItems, drafts) => [
+    ...new Set([
+      ...Object.keys(threads),
+      ...outboxItems.map(({ conversationId }) => conversationId),
+      ...Object.keys(drafts),
+    ]),
+  ],
+  { memoizeOptions: { resultEqualityCheck: shallowEqual } }
+);
+
+/** Keeps the top of the current view, the newest chats, and every chat that the agent works on. */
+export const buildConversationCache = createSelector(
+  [(state: RootState) => state.conversations, selectInboxIds, selectActiveConversationIds],
+  (conversations, inboxIds, activeIds): ConversationCache => {
     const { byId, readCountById, pendingReadById, erasureCheckedAt } = conversations;
     const newestKeys = Object.values(byId)
       .map(conversation => getSortKey('newest', conversation))
@@ -30,9 +42,7 @@ export const buildConversationCache = createSelector(
     const keptIds = new Set([
       ...inboxIds.slice(0, MAX_VIEW_ROWS),
       ...newestKeys.slice(0, MAX_NEWEST_ROWS).map(({ id }) => id),
-      ...Object.keys(threads),
-      ...outboxItems.map(({ conversationId }) => conversationId),
-      ...Object.keys(drafts),
+      ...activeIds,
     ]);
     const pickKept = <Value>(values: Record<string, Value>) =>
       Object.fromEntries(Object.entries(values).filter(([id]) => keptIds.has(id)));

@@ -19,6 +19,7 @@ import {
   erasureChecked,
   pendingReadSettled,
   readLocally,
+  syncFailed,
 } from './conversationsSlice';
 
 export function loadConversation(conversationId: string): AppThunk<Promise<void>> {
@@ -57,6 +58,7 @@ export function receiveConversationUpdate(conversation: Conversation): AppThunk<
       // A row whose unread count may be too high is better than a chat that nobody sees.
       if (conversation.store_id === getState().auth.activeStoreId) {
         dispatch(conversationsReceived({ conversations, generation }));
+        dispatch(syncFailed());
       }
     }
   };
@@ -129,7 +131,7 @@ export function markRead(
           sequence,
         })
       );
-      dispatch(sendReadState(conversationId, sequence)).catch(() => undefined);
+      dispatch(sendReadState(conversationId, sequence)).catch(() => dispatch(syncFailed()));
     }
   };
 }

@@ -32,6 +32,8 @@ export interface ConversationsState {
   generation: number;
   generationById: Record<string, number>;
   unreadGeneration: number;
+  /** True from a failed background request until the next resync starts. */
+  needsResync: boolean;
   /** Server times: the start of the subscription, and of the last check for erased chats. */
   subscribedAt: string | null;
   erasureCheckedAt: string | null;
@@ -47,6 +49,7 @@ const initialState: ConversationsState = {
   generation: 0,
   generationById: {},
   unreadGeneration: 0,
+  needsResync: false,
   subscribedAt: null,
   erasureCheckedAt: null,
   range: null,
@@ -94,6 +97,10 @@ export const conversationsSlice = createSlice({
     },
     syncRequested(state) {
       state.generation += 1;
+      state.needsResync = false;
+    },
+    syncFailed(state) {
+      state.needsResync = true;
     },
     unreadListsLoaded(state, { payload: generation }: PayloadAction<number>) {
       state.unreadGeneration = Math.max(state.unreadGeneration, generation);
@@ -153,6 +160,7 @@ export const {
   pendingReadSettled,
   readLocally,
   readStatesReceived,
+  syncFailed,
   syncRequested,
   unreadListsLoaded,
 } = conversationsSlice.actions;

@@ -1,7 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { cleanText } from '../messages/messageRules';
 import type { LocalFile } from '../native/mediaServices';
-import { messageQueued } from '../outbox/outboxSlice';
+import { messageQueued, type NewOutboxItem } from '../outbox/outboxSlice';
 import {
   conversationsErased,
   profileReceived,
@@ -22,7 +23,9 @@ export interface Draft extends DraftContent {
 const EMPTY_DRAFT: DraftContent = { text: '', isNote: false, files: [] };
 
 /** By conversation id, for all of the agent's stores. */
-const initialState: Record<string, Draft> = {};
+type DraftsState = Record<string, Draft>;
+
+const initialState: DraftsState = {};
 
 interface DraftChange extends Partial<DraftContent> {
   storeId: string;
@@ -44,14 +47,7 @@ export const draftsSlice = createSlice({
   },
   extraReducers: builder => {
     builder
-      .addCase(messageQueued, (state, { payload: { conversationId, storeId, isNote } }) => {
-        // Note mode stays on, so that a second thought is not sent to the customer by accident.
-        if (isNote) {
-          state[conversationId] = { ...EMPTY_DRAFT, storeId, isNote };
-        } else {
-          delete state[conversationId];
-        }
-      })
+      .addCase(messageQueued, (state, { payload }) => clearDraft(state, payload))
       .addCase(conversationsErased, (state, { payload: ids }) => {
         ids.forEach(id => delete state[id]);
       })
@@ -62,7 +58,16 @@ export const draftsSlice = createSlice({
           }
         }
       })
-      .addCase(sessionStarted, (_state, { payload }) => payload.agentData.drafts)
+      .addCase(sessionStarted, (_state, { payload: { agentData } }) => {
+        const drafts = { ...agentData.drafts };
+        // A kill between two writes leaves a message in the outbox and in its draft.
+        for (const item of agentData.outbox) {
+          if (hasSameContent(drafts[item.conversationId], item)) {
+            clearDraft(drafts, item);
+          }
+        }
+        return drafts;
+      })
       .addCase(sessionEnded, () => initialState);
   },
   selectors: {
@@ -70,6 +75,23 @@ export const draftsSlice = createSlice({
       state[conversationId] ?? EMPTY_DRAFT,
   },
 });
+
+function clearDraft(drafts: DraftsState, { conversationId, storeId, isNote }: NewOutboxItem): void {
+  // Note mode stays on, so that a follow-up note is not sent to the customer by accident.
+  if (isNote) {
+    drafts[conversationId] = { ...EMPTY_DRAFT, storeId, isNote };
+  } else {
+    delete drafts[conversationId];
+  }
+}
+
+function hasSameContent(draft: Draft | undefined, item: NewOutboxItem): boolean {
+  return (
+    draft?.isNote === item.isNote &&
+    cleanText(draft.text) === item.body &&
+    draft.files.every(({ path }) => item.files.some(file => file.path === path))
+  );
+}
 
 export const { draftChanged } = draftsSlice.actions;
 export const { selectDraft } = draftsSlice.selectors;

@@ -44,13 +44,13 @@ export function splitText(
 
 /** Leaves out the sentence's punctuation, and a closing parenthesis that the URL did not open. */
 function trimUrl(url: string): string {
-  const closingCharacter = url.includes('(') ? null : ')';
-  let end = url.length;
-  while (
-    TRAILING_PUNCTUATION.has(url.charAt(end - 1)) ||
-    url.charAt(end - 1) === closingCharacter
-  ) {
-    end -= 1;
+  let unmatchedCount = url.split(')').length - url.split('(').length;
+  for (let end = url.length; ; end -= 1) {
+    const character = url.charAt(end - 1);
+    if (character === ')' && unmatchedCount > 0) {
+      unmatchedCount -= 1;
+    } else if (!TRAILING_PUNCTUATION.has(character)) {
+      return url.slice(0, end);
+    }
   }
-  return url.slice(0, end);
 }

@@ -48,6 +48,11 @@ export function listMessagesInRange(thread: Thread, { first, last }: SequenceRan
   );
 }
 
+/** Messages after a gap in `messages` cannot count as read: the missing ones were not displayed. */
+export function findLastContiguousMessage(messages: Message[]): Message | undefined {
+  return messages.find(({ sequence }, index) => messages[index + 1]?.sequence !== sequence + 1);
+}
+
 /** Keeps the newest page and the pins. */
 export const buildThreadCache = weakMapMemoize((thread: Thread): Thread => {
   const loadedMessages = listMessagesInRange(thread, {

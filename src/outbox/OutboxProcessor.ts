@@ -88,10 +88,7 @@ export class OutboxProcessor {
     // Being offline is not a failure: the message keeps waiting with its pending clock.
     const isOffline =
       error.code === 'network_unreachable' && !this.store.getState().connection.isSubscribed;
-    const delayMs =
-      isOffline || error.code === 'cancelled'
-        ? OFFLINE_RETRY_DELAY_MS
-        : RETRY_DELAYS_MS[delivery.failureCount++];
+    const delayMs = isOffline ? OFFLINE_RETRY_DELAY_MS : RETRY_DELAYS_MS[delivery.failureCount++];
     if (!error.isTransient || delayMs === undefined) {
       const { clientId } = item;
       this.store.dispatch(

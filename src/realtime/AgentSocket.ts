@@ -4,6 +4,8 @@ import type { DeviceServices } from '../native/deviceServices';
 
 export const HEARTBEAT_INTERVAL_MS = 10_000;
 export const RESPONSE_TIMEOUT_MS = 8000;
+/** Shorter than the outbox's retries, so that a lost network does not show "Tap to retry". */
+const PROBE_TIMEOUT_MS = 5000;
 const MIN_RECONNECT_DELAY_MS = 250;
 const MAX_RECONNECT_DELAY_MS = 10_000;
 
@@ -18,6 +20,7 @@ export class AgentSocket {
   private storeId: string | null = null;
   private socket: WebSocket | null = null;
   private isSubscribed = false;
+  private isProbing = false;
   private failureCount = 0;
   /** Changes on each disconnection, which invalidates an attempt that still awaits its token. */
   private attemptIndex = 0;
@@ -45,6 +48,14 @@ export class AgentSocket {
     }
   }
 
+  /** Pings ahead of the heartbeat, and reconnects if no frame arrives. */
+  probeConnection(): void {
+    if (this.isSubscribed && !this.isProbing) {
+      this.sendPing(PROBE_TIMEOUT_MS);
+      this.isProbing = true;
+    }
+  }
+
   private async openSocket(): Promise<void> {
     const { storeId, attemptIndex } = this;
     if (storeId === null) {
@@ -62,7 +73,7 @@ export class AgentSocket {
     const url = `${this.services.apiUrl.replace(/^http/, 'ws')}/ws`;
     const socket = this.services.openSocket(url, accessToken);
     this.socket = socket;
-    this.startResponseTimeout();
+    this.startResponseTimeout(RESPONSE_TIMEOUT_MS);
     socket.onopen = () => {
       socket.send(JSON.stringify({ type: 'subscribe', store_id: storeId } satisfies SocketCommand));
     };
@@ -80,17 +91,20 @@ export class AgentSocket {
       this.isSubscribed = true;
       this.failureCount = 0;
     }
-    this.scheduleStep(HEARTBEAT_INTERVAL_MS, () => {
-      this.sendCommand({ type: 'ping' });
-      this.startResponseTimeout();
-    });
+    this.isProbing = false;
+    this.scheduleStep(HEARTBEAT_INTERVAL_MS, () => this.sendPing(RESPONSE_TIMEOUT_MS));
     if (event.type !== 'pong') {
       this.observer.onEvent(event);
     }
   }
 
-  private startResponseTimeout(): void {
-    this.scheduleStep(RESPONSE_TIMEOUT_MS, () => this.scheduleReconnection(null));
+  private sendPing(timeoutMs: number): void {
+    this.sendCommand({ type: 'ping' });
+    this.startResponseTimeout(timeoutMs);
+  }
+
+  private startResponseTimeout(timeoutMs: number): void {
+    this.scheduleStep(timeoutMs, () => this.scheduleReconnection(null));
   }
 
   private scheduleReconnection(closeCode: number | null): void {

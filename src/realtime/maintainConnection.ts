@@ -3,6 +3,9 @@ import type { Unsubscribe } from '../native/deviceServices';
 import type { AppDependencies, AppStore } from '../state/store';
 import { watchState } from '../state/watchState';
 import { foregroundChanged, networkChanged } from './connectionSlice';
+import { resyncStore } from './resyncStore';
+
+export const POLL_INTERVAL_MS = 10_000;
 
 /** Connects the socket to the active store whenever the network allows it. */
 export function maintainConnection(
@@ -18,6 +21,16 @@ export function maintainConnection(
     }
   }
 
+  /** Repeats a failed sync, and replaces events on a network that blocks WebSockets. */
+  function resyncIfStale(): void {
+    const { auth, connection, conversations } = store.getState();
+    const isStale = conversations.needsResync || !connection.isSubscribed;
+    if (isStale && auth.activeStoreId && connection.isForeground && connection.isNetworkOnline) {
+      void store.dispatch(resyncStore());
+    }
+  }
+
+  const pollTimer = setInterval(resyncIfStale, POLL_INTERVAL_MS);
   const subscriptions = [
     services.network.subscribe(isOnline => store.dispatch(networkChanged(isOnline))),
     services.lifecycle.subscribe(isForeground => store.dispatch(foregroundChanged(isForeground))),
@@ -35,6 +48,7 @@ export function maintainConnection(
     ),
   ];
   return () => {
+    clearInterval(pollTimer);
     subscriptions.forEach(unsubscribe => unsubscribe());
     socket.connectToStore(null);
   };

@@ -1,13 +1,11 @@
 import { convertToApiError } from '../api/ApiError';
 import { refreshProfile } from '../auth/profileThunks';
-import { syncRequested } from '../conversations/conversationsSlice';
+import { syncFailed, syncRequested } from '../conversations/conversationsSlice';
 import { flushPendingReads, removeErasedConversations } from '../conversations/conversationThunks';
 import { loadInbox, loadUnreadConversations } from '../conversations/inboxThunks';
 import { resyncConversation } from '../messages/threadThunks';
 import { resourceApi, STORE_RESOURCES } from '../state/resourceApi';
 import type { AppThunk } from '../state/store';
-
-const RETRY_DELAY_MS = 5000;
 
 /**
  * Refetches everything that events keep up to date. Start, reconnection and return to the
@@ -16,7 +14,6 @@ const RETRY_DELAY_MS = 5000;
 export function resyncStore(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     dispatch(syncRequested());
-    const { generation } = getState().conversations;
     const { openConversationId } = getState().threads;
     dispatch(resourceApi.util.invalidateTags(STORE_RESOURCES));
     const results = await Promise.allSettled([
@@ -32,12 +29,7 @@ export function resyncStore(): AppThunk<Promise<void>> {
       result => result.status === 'rejected' && convertToApiError(result.reason).isTransient
     );
     if (needsRetry) {
-      setTimeout(() => {
-        const { connection, conversations } = getState();
-        if (connection.isSubscribed && conversations.generation === generation) {
-          void dispatch(resyncStore());
-        }
-      }, RETRY_DELAY_MS);
+      dispatch(syncFailed());
     }
   };
 }

@@ -47,31 +47,40 @@ export class Persistence {
   loadAgentData(agentId: string): Promise<format.AgentData> {
     return this.enqueue(async () => {
       const prefix = format.getAgentPrefix(agentId);
-      await this.removeKeys(format.AGENTS_ROOT, [prefix]);
+      await this.removeObsoleteKeys(format.AGENTS_ROOT, [prefix]);
       this.agentMirror = new StorageMirror(this.storage, prefix);
       return format.parseAgentEntries(await this.agentMirror.loadEntries());
     });
   }
 
+  /** Returns an empty cache if storage cannot be read. */
   loadStoreCache(agentId: string, storeId: string): Promise<format.StoreCache> {
     void this.flushCache();
     return this.enqueue(async () => {
       this.cacheMirror = this.createCacheMirror(format.getCachePrefix(agentId, storeId));
-      return format.parseCacheEntries(await this.cacheMirror.loadEntries());
+      return format.parseCacheEntries(await this.cacheMirror.loadEntries().catch(() => new Map()));
     });
   }
 
   /** Erases the caches of all stores but `storeIds`, and those of other versions. */
   eraseOtherCaches(agentId: string, storeIds: string[]): Promise<void> {
     const keptPrefixes = storeIds.map(storeId => format.getCachePrefix(agentId, storeId));
-    return this.enqueue(() => this.removeKeys(format.CACHES_ROOT, keptPrefixes));
+    return this.enqueue(() => this.removeObsoleteKeys(format.CACHES_ROOT, keptPrefixes));
   }
 
+  /**
+   * Must be called before `sessionEnded` empties the state. The data is then erased before the
+   * profile is, so a kill in between leaves no data behind a sign-in screen.
+   */
   eraseSession({ keepAgentData }: { keepAgentData: boolean }): Promise<void> {
+    const finalState = this.store?.getState();
     return this.enqueue(async () => {
+      const { agentMirror } = this;
       this.agentMirror = this.cacheMirror = null;
-      await this.removeKeys(format.CACHES_ROOT);
-      if (!keepAgentData) {
+      await this.removeObsoleteKeys(format.CACHES_ROOT);
+      if (keepAgentData && finalState) {
+        await agentMirror?.saveEntries(format.buildAgentEntries(finalState));
+      } else {
         await this.removeKeys(format.AGENTS_ROOT);
       }
     });
@@ -146,6 +155,11 @@ export class Persistence {
 
   private createCacheMirror(prefix: string): StorageMirror {
     return new StorageMirror(this.storage, prefix, MAX_CACHE_VALUE_LENGTH);
+  }
+
+  /** Ignores a failure: nothing reads these keys, and the next sign-in or start removes them. */
+  private removeObsoleteKeys(root: string, keptPrefixes: string[] = []): Promise<void> {
+    return this.removeKeys(root, keptPrefixes).catch(() => undefined);
   }
 
   private async removeKeys(root: string, keptPrefixes: string[] = []): Promise<void> {

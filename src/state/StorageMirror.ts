@@ -2,6 +2,8 @@ import type { KeyValueStorage } from '../native/deviceServices';
 
 export type Entries = Map<string, unknown>;
 
+const READ_RETRY_DELAYS_MS = [100, 400];
+
 /** Keeps the keys under one prefix equal to a map, and writes only the values that changed. */
 export class StorageMirror {
   private storedEntries: Entries = new Map();
@@ -15,10 +17,12 @@ export class StorageMirror {
 
   /** Skips a value that cannot be read, and leaves it in storage. */
   async loadEntries(): Promise<Entries> {
-    const keys = (await this.storage.getAllKeys()).filter(key => key.startsWith(this.prefix));
+    const allKeys = await readWithRetry(() => this.storage.getAllKeys());
+    const keys = allKeys.filter(key => key.startsWith(this.prefix));
     const results = await Promise.allSettled(
       keys.map(async key => {
-        const value: unknown = JSON.parse((await this.storage.getItem(key)) ?? '');
+        const json = await readWithRetry(() => this.storage.getItem(key));
+        const value: unknown = JSON.parse(json ?? '');
         return [key.slice(this.prefix.length), value] as const;
       })
     );
@@ -44,4 +48,16 @@ export class StorageMirror {
       this.storedEntries.delete(name);
     }
   }
+}
+
+/** A skipped outbox item would be sent after a later restart, out of order. */
+async function readWithRetry<Value>(read: () => Promise<Value>): Promise<Value> {
+  for (const delayMs of READ_RETRY_DELAYS_MS) {
+    try {
+      return await read();
+    } catch {
+      await new Promise(resolve => setTimeout(resolve, delayMs));
+    }
+  }
+  return read();
 }

@@ -35,12 +35,13 @@ export function createRuntime(services: Services): Runtime {
     onError: ({ code }) => {
       if (code === 'network_unreachable' || code === 'timeout') {
         store.dispatch(reachabilityChanged(false));
+        socket.probeConnection();
       } else if (code === 'membership_revoked' || code === 'admin_required') {
         checkMemberships();
       }
     },
   });
-  const socket = new AgentSocket(services, tokens, {
+  const socket: AgentSocket = new AgentSocket(services, tokens, {
     onEvent: event => store.dispatch(handleServerEvent(event)),
     onDisconnect: closeCode => {
       store.dispatch(socketDisconnected());

@@ -1,19 +1,18 @@
+import { selectAgentId } from '../auth/authSlice';
 import { loadInbox } from '../conversations/inboxThunks';
 import { resourceApi } from '../state/resourceApi';
 import { storeOpened } from '../state/sharedActions';
-import type { AppThunk } from '../state/store';
+import type { AppThunk, RootState } from '../state/store';
 
 /** Makes `storeId` the active store and shows its cache. */
 export function openStore(storeId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState, { api, persistence }) => {
-    const { profile, activeStoreId } = getState().auth;
-    if (!profile || storeId === activeStoreId) {
+    const agentId = selectAgentId(getState());
+    if (agentId === null || !canOpenStore(getState(), storeId)) {
       return;
     }
-    const cache = await persistence.loadStoreCache(profile.agent.id, storeId);
-    const { auth } = getState();
-    const isMember = auth.profile?.memberships.some(({ store_id }) => store_id === storeId);
-    if (!isMember || auth.activeStoreId === storeId) {
+    const cache = await persistence.loadStoreCache(agentId, storeId);
+    if (agentId !== selectAgentId(getState()) || !canOpenStore(getState(), storeId)) {
       return;
     }
 
@@ -27,4 +26,20 @@ export function openStore(storeId: string): AppThunk<Promise<void>> {
     // The inbox does not wait for the socket, which some networks block. It shows its own error.
     dispatch(loadInbox()).catch(() => undefined);
   };
+}
+
+/** Skips the store picker when it has one choice, unless it has a revocation to announce. */
+export function openOnlyStore(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const { activeStoreId, profile, revokedStoreName } = getState().auth;
+    const membership = profile?.memberships.length === 1 ? profile.memberships[0] : undefined;
+    if (membership && activeStoreId === null && revokedStoreName === null) {
+      await dispatch(openStore(membership.store_id));
+    }
+  };
+}
+
+function canOpenStore({ auth }: RootState, storeId: string): boolean {
+  const memberships = auth.profile?.memberships ?? [];
+  return storeId !== auth.activeStoreId && memberships.some(({ store_id }) => store_id === storeId);
 }

@@ -1,3 +1,51 @@
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { alertQueries, useUnreadAlertCount } from '../alerts/alertQueries';
+import { AlertFeed } from '../alerts/components/AlertFeed';
+import { PermissionHint } from '../alerts/components/PermissionHint';
+import { IconButton } from '../components/IconButton';
+import { Screen } from '../components/Screen';
+import { useToast } from '../components/Toast';
+import { describeError } from '../i18n/describeError';
+import { ConnectionBanner } from '../realtime/ConnectionBanner';
+import { useActiveStore } from '../stores/activeStore';
+import { TabHeader } from '../stores/components/TabHeader';
+import { spacing } from '../theme';
+
 export function NotificationsScreen() {
-  return null;
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const { storeId } = useActiveStore();
+  const unreadCount = useUnreadAlertCount();
+  const [markAlertsRead] = alertQueries.endpoints.markAlertsRead.useMutation();
+
+  async function markAllRead(): Promise<void> {
+    const { error } = await markAlertsRead({ storeId });
+    if (error) {
+      showToast({ text: describeError(error) });
+    }
+  }
+
+  return (
+    <Screen>
+      <TabHeader title={t('tabs.Notifications')}>
+        <IconButton
+          icon={CheckCheck}
+          isDisabled={unreadCount === 0}
+          label={t('alerts.markAllRead')}
+          onPress={() => void markAllRead()}
+          variant="outlined"
+        />
+      </TabHeader>
+      <ConnectionBanner style={styles.banner} />
+      <PermissionHint style={styles.banner} />
+      <AlertFeed key={storeId} />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  banner: { marginBottom: spacing.sm, marginHorizontal: spacing.lg },
+});

@@ -1,1 +1,50 @@
-export const alerts = {} as const;
+export const alerts = {
+  markAllRead: 'Mark all as read',
+  unread: 'Unread',
+  loadFailed: "Couldn't load notifications",
+  offlineTitle: "You're offline",
+  offlineDescription: 'Notifications will appear when the connection returns.',
+  emptyTitle: "You're all caught up",
+  emptyDescription:
+    'Alerts show up here when a customer waits too long, goes quiet or uses a critical keyword.',
+  anonymousCustomer: 'A visitor',
+  document: 'Document',
+  channelName: 'Chats and alerts',
+  quotedKeyword: '“{{keyword}}”',
+  titles: {
+    message: '{{name}}',
+    assignment: 'Chat with {{name}} assigned to you',
+    critical: '{{name}} wrote {{keywords}}',
+    agent_delay: '{{name}} is waiting',
+    customer_idle: '{{name}} went quiet',
+  },
+  assignedBy: 'From {{name}}. {{preview}}',
+  unanswered: 'No reply for {{duration}}.',
+  unansweredAndUnassigned: 'No reply for {{duration}}. Nobody is assigned yet.',
+  idle: 'No answer for {{duration}}. Follow up or close the chat.',
+  permissionHint: 'Notifications are off on this phone',
+  turnOn: 'Turn on',
+  prompt: {
+    title: 'Know when a customer is waiting',
+    description:
+      'Shopbell notifies you of new messages, chats assigned to you, and customers who have waited too long.',
+    confirm: 'Turn on notifications',
+    cancel: 'Not now',
+  },
+  durations: {
+    long: {
+      minutes_one: '{{count}} minute',
+      minutes_other: '{{count}} minutes',
+      hours_one: '{{count}} hour',
+      hours_other: '{{count}} hours',
+      days_one: '{{count}} day',
+      days_other: '{{count}} days',
+    },
+    short: {
+      minutes: '{{count}} min',
+      hours: '{{count}} h',
+      days_one: '{{count}} day',
+      days_other: '{{count}} days',
+    },
+  },
+} as const;

@@ -1,0 +1,44 @@
+import type { Alert, Push } from '../api/alertApi';
+import { i18n } from '../i18n';
+import { summarizeContent } from '../messages/messageSummary';
+import { formatMinutes } from '../time/formatMinutes';
+
+export interface AlertText {
+  title: string;
+  body: string;
+}
+
+/** The wording that a feed row and a system notification share. */
+export function describeAlert(alert: Alert | Push): AlertText {
+  const name = alert.customer_name || i18n.t('alerts.anonymousCustomer');
+  const keywords = (alert.keywords ?? [])
+    .map(keyword => i18n.t('alerts.quotedKeyword', { keyword }))
+    .join(', ');
+  return {
+    title: i18n.t(`alerts.titles.${alert.kind}`, { name, keywords }),
+    body: describeBody(alert),
+  };
+}
+
+function describeBody(alert: Alert | Push): string {
+  const duration = formatMinutes(alert.minutes ?? 0, 'long');
+  switch (alert.kind) {
+    case 'agent_delay':
+      return i18n.t(alert.is_unassigned ? 'alerts.unansweredAndUnassigned' : 'alerts.unanswered', {
+        duration,
+      });
+    case 'customer_idle':
+      return i18n.t('alerts.idle', { duration });
+    case 'assignment':
+      return i18n.t('alerts.assignedBy', {
+        name: alert.assigned_by_name,
+        preview: describePreview(alert),
+      });
+    default:
+      return describePreview(alert);
+  }
+}
+
+function describePreview({ preview = null, attachment_kind: kind }: Alert | Push): string {
+  return summarizeContent(preview, kind ? { kind, name: i18n.t('alerts.document') } : undefined);
+}

@@ -31,7 +31,7 @@ function describeBody(alert: Alert | Push): string {
       return i18n.t('alerts.idle', { duration });
     case 'assignment':
       return i18n.t('alerts.assignedBy', {
-        name: alert.assigned_by_name,
+        name: alert.assigned_by_name ?? i18n.t('stores.unknownAgent'),
         preview: describePreview(alert),
       });
     default:

@@ -3,7 +3,7 @@ import { addListener } from '@reduxjs/toolkit';
 import { registerDevice } from '../api/alertApi';
 import type { PushGateway } from '../native/notificationServices';
 import { serverEventReceived } from '../state/sharedActions';
-import type { AppThunk } from '../state/store';
+import type { AppDispatch, AppThunk } from '../state/store';
 
 /** Hands the app's connection to the platform's gateway. */
 export function createPushGateway(): AppThunk<PushGateway> {
@@ -11,7 +11,7 @@ export function createPushGateway(): AppThunk<PushGateway> {
     services.createPushGateway({
       registerDevice: device => registerDevice(api, device),
       subscribeToPushes: listener =>
-        dispatch(
+        (dispatch as AppDispatch)(
           addListener({
             actionCreator: serverEventReceived,
             effect: ({ payload: event }) => {

@@ -1,27 +1,24 @@
-import LogOut from 'lucide-react-native/icons/log-out';
 import { useTranslation } from 'react-i18next';
 
-import { SignOutSheet, useSignOut } from '../auth/components/SignOutSheet';
-import { ListGroup } from '../components/ListGroup';
-import { ListRow } from '../components/ListRow';
 import { Screen } from '../components/Screen';
 import { ScrollContent } from '../components/ScrollContent';
+import { AccountSection } from '../settings/components/AccountSection';
+import { PreferencesSection } from '../settings/components/PreferencesSection';
 import { ProfileCard } from '../settings/components/ProfileCard';
+import { StoreRulesSection } from '../settings/components/StoreRulesSection';
 import { TabHeader } from '../stores/components/TabHeader';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
-  const { requestSignOut, sheet } = useSignOut();
   return (
     <Screen>
       <TabHeader title={t('tabs.Settings')} />
       <ScrollContent>
         <ProfileCard />
-        <ListGroup>
-          <ListRow icon={LogOut} onPress={requestSignOut} title={t('auth.signOut')} />
-        </ListGroup>
+        <PreferencesSection />
+        <StoreRulesSection />
+        <AccountSection />
       </ScrollContent>
-      <SignOutSheet controller={sheet} />
     </Screen>
   );
 }

@@ -74,6 +74,7 @@ export const settings = {
     activeCount: '{{count}} active',
     none: 'Off',
     create: 'New auto-reply',
+    createFirst: 'Create an auto-reply',
     edit: 'Edit auto-reply',
     on: 'On',
     off: 'Off',

@@ -11,7 +11,7 @@ export interface AlertText {
 /** The wording that a feed row and a system notification share. */
 export function describeAlert(alert: Alert | Push): AlertText {
   const name = alert.customer_name || i18n.t('alerts.anonymousCustomer');
-  const keywords = (alert.keywords ?? [])
+  const keywords = alert.keywords
     .map(keyword => i18n.t('alerts.quotedKeyword', { keyword }))
     .join(', ');
   return {
@@ -39,6 +39,6 @@ function describeBody(alert: Alert | Push): string {
   }
 }
 
-function describePreview({ preview = null, attachment_kind: kind }: Alert | Push): string {
+function describePreview({ preview, attachment_kind: kind }: Alert | Push): string {
   return summarizeContent(preview, kind ? { kind, name: i18n.t('alerts.document') } : undefined);
 }

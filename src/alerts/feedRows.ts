@@ -3,8 +3,7 @@ import { isSameDay } from 'date-fns/isSameDay';
 import type { Alert } from '../api/alertApi';
 
 export type FeedRow =
-  | { type: 'day'; key: string; time: string }
-  | { type: 'alert'; key: string; alert: Alert };
+  { type: 'day'; key: string; time: string } | { type: 'alert'; key: string; alert: Alert };
 
 /** Puts a heading before each day's first alert. */
 export function buildFeedRows(alerts: Alert[]): FeedRow[] {

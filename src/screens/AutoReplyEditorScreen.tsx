@@ -9,7 +9,6 @@ import { ConfirmSheet } from '../components/ConfirmSheet';
 import { useSheet } from '../components/Sheet';
 import { useToast } from '../components/Toast';
 import { useDiscardConfirmation } from '../components/useDiscardConfirmation';
-import { describeError } from '../i18n/describeError';
 import { useServices } from '../native/services';
 import type { ScreenProps } from '../navigation/routes';
 import {
@@ -21,6 +20,7 @@ import {
 import { AutoReplyFields } from '../settings/components/AutoReplyFields';
 import { SaveError } from '../settings/components/SaveError';
 import { SettingsPage } from '../settings/components/SettingsPage';
+import { describeSettingsError } from '../settings/describeSettingsError';
 import { settingsQueries } from '../settings/settingsQueries';
 import { useActiveStore } from '../stores/activeStore';
 
@@ -62,7 +62,7 @@ export function AutoReplyEditorScreen({ route }: ScreenProps<'AutoReplyEditor'>)
   async function submitDeletion(autoReplyId: string): Promise<void> {
     const { error } = await deleteAutoReply({ storeId, autoReplyId });
     if (error) {
-      showToast({ text: describeError(error) });
+      showToast({ text: describeSettingsError(error) });
     } else {
       goBackWithoutConfirmation();
     }

@@ -7,9 +7,9 @@ import { Button } from '../components/Button';
 import { TextField } from '../components/TextField';
 import { useToast } from '../components/Toast';
 import { useDiscardConfirmation } from '../components/useDiscardConfirmation';
-import { describeError } from '../i18n/describeError';
 import { RolePicker } from '../settings/components/RolePicker';
 import { SettingsPage } from '../settings/components/SettingsPage';
+import { describeSettingsError } from '../settings/describeSettingsError';
 import { parseEmailAddress } from '../settings/emailAddress';
 import { teamQueries } from '../settings/teamQueries';
 import { useActiveStore } from '../stores/activeStore';
@@ -35,7 +35,9 @@ export function InviteScreen() {
     if (error) {
       // The server checks an address more strictly than `parseEmailAddress` does.
       const isAddressRefused = getErrorCode(error) === 'invalid_request';
-      setErrorText(isAddressRefused ? t('settings.invite.emailInvalid') : describeError(error));
+      setErrorText(
+        isAddressRefused ? t('settings.invite.emailInvalid') : describeSettingsError(error)
+      );
     } else {
       showToast({ text: t('settings.invite.sent', { email }) });
       goBackWithoutConfirmation();

@@ -28,7 +28,10 @@ export function KeywordsScreen() {
     if (!data) {
       return false;
     }
-    const { error } = await updateSettings({ storeId, update: { keywords: change(data.keywords) } });
+    const { error } = await updateSettings({
+      storeId,
+      update: { keywords: change(data.keywords) },
+    });
     return !error;
   }
 

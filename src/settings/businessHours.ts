@@ -46,7 +46,7 @@ export function describeHours({ days, from, to }: BusinessHours, locale: Locale)
 }
 
 export function formatWeekday(day: number): string {
-  return i18n.t(`settings.hours.weekdays.${day as Weekday}`);
+  return i18n.t(`settings.hours.weekdays.day${day as Weekday}`);
 }
 
 /** Joins consecutive days into ranges: "Mon–Wed, Fri". */

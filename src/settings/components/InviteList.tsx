@@ -9,9 +9,9 @@ import { IconButton } from '../../components/IconButton';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { useToast } from '../../components/Toast';
-import { describeError } from '../../i18n/describeError';
 import { useActiveStore } from '../../stores/activeStore';
 import { useTimeFormats } from '../../time/timeFormats';
+import { describeSettingsError } from '../describeSettingsError';
 import { teamQueries } from '../teamQueries';
 import { FieldGroup } from './FieldGroup';
 
@@ -27,7 +27,7 @@ export function InviteList() {
   async function submitCancellation({ id: inviteId, email }: Invite): Promise<void> {
     const { error } = await cancelInvite({ storeId, inviteId });
     showToast({
-      text: error ? describeError(error) : t('settings.team.inviteCancelled', { email }),
+      text: error ? describeSettingsError(error) : t('settings.team.inviteCancelled', { email }),
     });
   }
 

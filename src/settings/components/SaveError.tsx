@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Banner } from '../../components/Banner';
-import { describeError } from '../../i18n/describeError';
 import { spacing } from '../../theme';
+import { describeSettingsError } from '../describeSettingsError';
 
 interface SaveErrorProps {
   error: unknown;
@@ -17,7 +17,7 @@ export function SaveError({ error }: SaveErrorProps) {
     <Banner
       icon={CircleAlert}
       style={styles.banner}
-      text={t('settings.saveFailed', { reason: describeError(error) })}
+      text={t('settings.saveFailed', { reason: describeSettingsError(error) })}
       tone="danger"
     />
   ) : null;

@@ -1,9 +1,5 @@
 """An agent's alerts in one store, newest first, paged by keyset."""
 
-import base64
-from uuid import UUID
-
-from pydantic import BaseModel
 from sqlalchemy import ColumnElement, func, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import raiseload
@@ -12,12 +8,11 @@ from shopbell.alerts.models import Alert, AlertKind, AlertRecipient
 from shopbell.alerts.schemas import AlertPage, AlertQuery, AlertRead
 from shopbell.conversations.models import Conversation
 from shopbell.conversations.schemas import MessagePreview
+from shopbell.cursors import Cursor, decode_cursor, encode_cursor
 from shopbell.customers.models import Customer
 from shopbell.database import use_custom_plans
-from shopbell.errors import InvalidInputError
 from shopbell.messages.models import Message
 from shopbell.messages.timeline import build_preview
-from shopbell.schemas import Timestamp
 from shopbell.stores.models import Membership
 
 SELECT_ALERTS = (
@@ -28,11 +23,6 @@ SELECT_ALERTS = (
     .options(raiseload(Message.reactions))
 )
 """Its rows are the positional arguments of `serialize_alert`."""
-
-
-class Cursor(BaseModel):
-    created_at: Timestamp
-    id: UUID
 
 
 async def list_alerts(
@@ -48,13 +38,15 @@ async def list_alerts(
     if query.cursor:
         cursor = decode_cursor(query.cursor)
         key = tuple_(AlertRecipient.created_at, AlertRecipient.alert_id)
-        statement = statement.where(key < (cursor.created_at, cursor.id))
+        statement = statement.where(key < (cursor.time, cursor.id))
     # One row beyond the limit shows whether another page exists.
     rows = (await session.execute(statement.limit(query.limit + 1))).all()
     items = [serialize_alert(*row) for row in rows[: query.limit]]
+    has_more = len(rows) > query.limit
+    next_cursor = Cursor(time=items[-1].created_at, id=items[-1].id) if has_more else None
     return AlertPage(
         items=items,
-        next_cursor=encode_cursor(items[-1]) if len(rows) > query.limit else None,
+        next_cursor=encode_cursor(next_cursor) if next_cursor else None,
         unread_count=await count_unread_alerts(session, membership=membership),
     )
 
@@ -92,15 +84,3 @@ def serialize_alert(
         created_at=alert.created_at,
         read=read,
     )
-
-
-def encode_cursor(alert: AlertRead) -> str:
-    cursor = Cursor(created_at=alert.created_at, id=alert.id)
-    return base64.urlsafe_b64encode(cursor.model_dump_json().encode()).decode()
-
-
-def decode_cursor(encoded_cursor: str) -> Cursor:
-    try:
-        return Cursor.model_validate_json(base64.urlsafe_b64decode(encoded_cursor))
-    except ValueError:
-        raise InvalidInputError("invalid_cursor", "cursor is not a next_cursor value") from None

@@ -22,13 +22,8 @@ from shopbell.conversations.schemas import (
     InboxPage,
     InboxQuery,
 )
-from shopbell.conversations.sorting import (
-    SEGMENTS_BY_SORT,
-    Cursor,
-    Segment,
-    decode_cursor,
-    encode_cursor,
-)
+from shopbell.conversations.sorting import SEGMENTS_BY_SORT, Segment
+from shopbell.cursors import Cursor, decode_cursor, encode_cursor
 from shopbell.database import use_custom_plans
 from shopbell.stores.models import Membership
 

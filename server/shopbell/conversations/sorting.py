@@ -1,25 +1,15 @@
-"""The inbox's sort orders, and the cursors that page through them by keyset."""
+"""The inbox's sort orders."""
 
-import base64
 from dataclasses import dataclass
 from datetime import datetime
 from typing import Any
-from uuid import UUID
 
-from pydantic import BaseModel, NonNegativeInt
 from sqlalchemy import ColumnElement, FromClause, UnaryExpression, tuple_
 from sqlalchemy.orm import InstrumentedAttribute
 
 from shopbell.conversations.models import Conversation
 from shopbell.conversations.schemas import InboxSort
-from shopbell.errors import InvalidInputError
-from shopbell.schemas import Timestamp
-
-
-class Cursor(BaseModel):
-    segment_index: NonNegativeInt
-    time: Timestamp
-    id: UUID
+from shopbell.cursors import Cursor
 
 
 @dataclass(frozen=True)
@@ -60,18 +50,3 @@ SEGMENTS_BY_SORT: dict[InboxSort, list[Segment]] = {
         ),
     ],
 }
-
-
-def encode_cursor(cursor: Cursor) -> str:
-    return base64.urlsafe_b64encode(cursor.model_dump_json().encode()).decode()
-
-
-def decode_cursor(encoded_cursor: str, *, segment_count: int) -> Cursor:
-    error = InvalidInputError("invalid_cursor", "cursor is not a next_cursor of this sort")
-    try:
-        cursor = Cursor.model_validate_json(base64.urlsafe_b64decode(encoded_cursor))
-    except ValueError:
-        raise error from None
-    if cursor.segment_index >= segment_count:
-        raise error
-    return cursor

@@ -6,6 +6,7 @@ from shopbell.conversations.models import Conversation
 from shopbell.messages.models import Message, SenderType
 from shopbell.messages.timeline import append_message
 from tests.support.database import record_statements
+from tests.support.files import upload_file
 
 MESSAGE_COUNT = 120
 
@@ -104,3 +105,18 @@ async def test_after_keeps_the_revision_if_nothing_changed(agent, conversation_i
     page = await agent.fetch_json(f"/conversations/{conversation_id}/messages", after=1)
 
     assert page == {"items": [], "revision": 1, "has_more": False}
+
+
+async def test_shared_media_lists_undeleted_attachments_newest_first(
+    agent, visitor, conversation_id
+):
+    messages = [
+        await visitor.send_message(attachments=[await upload_file(visitor)]),
+        await agent.send_message(conversation_id, attachments=[await upload_file(agent)]),
+        await agent.send_message(conversation_id, attachments=[await upload_file(agent)]),
+    ]
+    await agent.delete(f"/messages/{messages[1]['id']}")
+
+    items = (await agent.fetch_json(f"/conversations/{conversation_id}/media"))["items"]
+
+    assert [item["id"] for item in items] == [messages[2]["id"], messages[0]["id"]]

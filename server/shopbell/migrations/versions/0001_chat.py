@@ -109,9 +109,12 @@ def upgrade() -> None:
             is_idle_alert_raised boolean NOT NULL,
             outside_hours_replied_at timestamptz
         );
-        CREATE INDEX ON conversations (store_id, last_message_at, id);
-        CREATE INDEX ON conversations (store_id, last_customer_message_at, id);
-        CREATE INDEX ON conversations (store_id, created_at, id);
+        -- The included columns let the Unread filter read a whole store from one index.
+        CREATE INDEX ON conversations (store_id, last_message_at, id)
+            INCLUDE (customer_message_count, unanswered_since);
+        CREATE INDEX ON conversations (store_id, last_customer_message_at, id)
+            INCLUDE (customer_message_count);
+        CREATE INDEX ON conversations (store_id, created_at, id) INCLUDE (customer_message_count);
         CREATE INDEX ON conversations (store_id, unanswered_since, id)
             WHERE unanswered_since IS NOT NULL;
         CREATE INDEX ON conversations (assignee_id, store_id, last_message_at, id);

@@ -12,7 +12,7 @@ import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { useActiveStore } from '../../stores/activeStore';
 import { spacing } from '../../theme';
 import { summarizeMessage } from '../messageSummary';
-import { getDisplayedRange, type Thread } from '../thread';
+import { findLastContiguousMessage, getDisplayedRange, type Thread } from '../thread';
 import { selectDisplayedMessages } from '../threadSelectors';
 import { returnedToEnd } from '../threadsSlice';
 import { loadNewerMessages, loadOlderMessages } from '../threadThunks';
@@ -65,7 +65,7 @@ export function MessageList({
   const scroll = useTimelineScroll({ isDetached, startsAtEnd: targetSequence === undefined });
   const firstUnreadCount = useReadTracking(
     conversationId,
-    scroll.isAtEnd && isLoaded ? messages.at(-1) : undefined
+    scroll.isAtEnd && isLoaded ? findLastContiguousMessage(messages) : undefined
   );
   useNewMessageAnnouncement(conversation, messages);
 

@@ -1,0 +1,31 @@
+import {
+  captureScreen,
+  captureScreenVariants,
+  getButton,
+  openChat,
+  openMessageActions,
+  test,
+} from '../support';
+
+test('emoji picker', async ({ store, adminDevice: { page } }) => {
+  const field = page.getByRole('textbox', { name: 'Search emoji' });
+  await store.startChat('It arrived today, thank you!');
+  await openChat(page, 'Maya Okafor');
+  await openMessageActions(page, 'It arrived today');
+  await getButton(page, 'More emoji').click();
+  await field.waitFor();
+  await captureScreenVariants(page, 'emoji-picker');
+
+  await page.getByRole('tab', { name: 'Food and drink' }).click();
+  await captureScreen(page, 'emoji-picker-category');
+
+  await field.fill('hand');
+  await getButton(page, 'Change skin tone').click();
+  await page.getByRole('radio', { name: 'Medium skin tone' }).click();
+  await getButton(page, 'Change skin tone').click();
+  await captureScreen(page, 'emoji-picker-skin-tones');
+
+  await getButton(page, 'Change skin tone').click();
+  await field.fill('qwerty');
+  await captureScreen(page, 'emoji-picker-no-match');
+});

@@ -30,7 +30,8 @@ test('a result opens an old message, from which the chat scrolls both ways', asy
   await expect(getBubble(page, 'Order #48213')).toBeInViewport();
   await scrollToBubble(page, 'Update 10.', -400);
   await scrollToBubble(page, 'Update 100.', 400);
-  await getButton(page, 'Go to latest message').click();
+  // The button counts the customer's message, which is unread until the end is displayed.
+  await getButton(page, '1 new message').click();
   await expect(getBubble(page, 'Update 180.')).toBeInViewport();
 });
 

@@ -48,11 +48,10 @@ test('quick replies tab', async ({ store, adminDevice }) => {
 
   await swipeLeft(getQuickReply(page, 'Greeting'));
   await captureScreen(page, 'quick-replies-swipe');
-  await page.clock.install();
   await getButton(page, 'Delete').click();
   await expect(getButton(page, 'Undo')).toBeVisible();
   await captureScreen(page, 'quick-replies-deleted');
-  await page.clock.fastForward(10_000);
+  await expect(getButton(page, 'Undo')).toBeHidden();
 
   await page.getByRole('textbox', { name: 'Search replies' }).fill('voucher');
   await captureScreen(page, 'quick-replies-no-match');
@@ -83,6 +82,9 @@ test('quick replies loading and error', async ({ store, device }) => {
   failRequests();
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'quick-replies-error');
+
+  await device.goOffline();
+  await captureScreen(page, 'quick-replies-not-cached');
 });
 
 test('quick reply editor', async ({ store, adminDevice }) => {

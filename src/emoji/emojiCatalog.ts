@@ -1,6 +1,6 @@
 import { emojisByCategory, type EmojisByCategory } from 'rn-emoji-keyboard';
 
-import { containsTerms, splitTerms } from '../search/textMatching';
+import { containsTerms, rankMatch, splitTerms } from '../search/textMatching';
 
 export type Emoji = EmojisByCategory['data'][number];
 
@@ -43,13 +43,13 @@ export function listEmoji(category: Category): Emoji[] {
 /** Orders name matches before keyword matches. A pasted emoji finds itself. */
 export function searchEmoji(query: string): Emoji[] {
   const terms = splitTerms(query);
-  const matches = CATEGORIES.flatMap(listEmoji).filter(({ emoji, name, keywords = [] }) =>
-    containsTerms([emoji, name, ...keywords].join(' '), terms)
-  );
-  return [
-    ...matches.filter(({ name }) => containsTerms(name, terms)),
-    ...matches.filter(({ name }) => !containsTerms(name, terms)),
-  ];
+  return CATEGORIES.flatMap(listEmoji)
+    .filter(({ emoji, name, keywords = [] }) =>
+      containsTerms([emoji, name, ...keywords].join(' '), terms)
+    )
+    .map(item => ({ item, rank: rankMatch(item.name, terms) }))
+    .sort((first, second) => first.rank - second.rank)
+    .map(({ item }) => item);
 }
 
 /** Returns the fully qualified form, which is how the server stores a reaction. */

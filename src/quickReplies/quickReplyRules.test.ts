@@ -40,6 +40,13 @@ describe('searchReplies', () => {
     expect(searchReplies([bodyMatch, titleMatch], 'ref')).toEqual([titleMatch, bodyMatch]);
   });
 
+  it('orders a match at the start of a word before a match inside one', () => {
+    const innerMatch = buildQuickReply({ title: 'Greeting' });
+    const prefixMatch = buildQuickReply({ title: 'Returns' });
+
+    expect(searchReplies([innerMatch, prefixMatch], 're')).toEqual([prefixMatch, innerMatch]);
+  });
+
   it('lists every reply, favorites first, for an empty query', () => {
     const other = buildQuickReply({ title: 'Apology' });
     const favorite = buildQuickReply({ title: 'Refund', favorite: true });

@@ -1,7 +1,7 @@
 import type { QuickReply } from '../api/quickReplyApi';
 import { i18n } from '../i18n';
 import { measureText } from '../messages/messageRules';
-import { containsTerms, foldText, splitTerms } from '../search/textMatching';
+import { containsTerms, foldText, rankMatch, splitTerms } from '../search/textMatching';
 
 /** In Unicode code points. */
 export const MAX_LENGTHS = { title: 40, body: 2000 } as const;
@@ -26,16 +26,16 @@ export function sortByTitle(replies: QuickReply[]): QuickReply[] {
     .map(({ reply }) => reply);
 }
 
-/** Orders title matches before body matches, and favorites first within each. */
+/** Orders the matches by `rankMatch`, then favorites first, then by title. */
 export function searchReplies(replies: QuickReply[], query: string): QuickReply[] {
   const terms = splitTerms(query);
-  const matches = sortByTitle(replies)
+  return sortByTitle(replies)
     .filter(({ title, body }) => containsTerms(`${title} ${body}`, terms))
-    .sort((first, second) => Number(second.favorite) - Number(first.favorite));
-  return [
-    ...matches.filter(({ title }) => containsTerms(title, terms)),
-    ...matches.filter(({ title }) => !containsTerms(title, terms)),
-  ];
+    .sort(
+      (first, second) =>
+        rankMatch(first.title, terms) - rankMatch(second.title, terms) ||
+        Number(second.favorite) - Number(first.favorite)
+    );
 }
 
 /** Returns what follows the leading "/" of a one-line text, or null for any other text. */

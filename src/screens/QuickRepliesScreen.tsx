@@ -41,6 +41,11 @@ export function QuickRepliesScreen() {
   const toggleFavorite = useFavoriteToggle(text => showToast({ text }));
   const deleteReply = useUndoableDeletion();
   const [query, setQuery] = useState('');
+  // Once shown, the field stays, so that deleting a reply does not shift the list.
+  const [hasSearch, setHasSearch] = useState(false);
+  if (!hasSearch && replyCount >= MIN_REPLY_COUNT_FOR_SEARCH) {
+    setHasSearch(true);
+  }
   const openEditor = () => navigation.navigate('QuickReplyEditor');
 
   function renderReply(reply: QuickReply) {
@@ -71,7 +76,7 @@ export function QuickRepliesScreen() {
           variant="outlined"
         />
       </TabHeader>
-      {(replyCount >= MIN_REPLY_COUNT_FOR_SEARCH || query !== '') && (
+      {hasSearch && replyCount > 0 && (
         <SearchField
           onChangeText={setQuery}
           placeholder={t('quickReplies.search')}

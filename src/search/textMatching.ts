@@ -43,6 +43,15 @@ export function containsTerms(text: string, terms: string[]): boolean {
   return terms.every(term => foldedText.includes(term));
 }
 
+/** Returns 0 if each term starts a word of `text`, 1 if `text` contains each, and otherwise 2. */
+export function rankMatch(text: string, terms: string[]): number {
+  const words = splitTerms(text);
+  if (terms.every(term => words.some(word => word.startsWith(term)))) {
+    return 0;
+  }
+  return containsTerms(text, terms) ? 1 : 2;
+}
+
 /** Splits `text` into the segments that match one of `terms` and the segments between them. */
 export function highlightTerms(text: string, terms: string[]): MatchSegment[] {
   const clusters = text.match(CHARACTER_CLUSTER) ?? [];

@@ -11,7 +11,7 @@ export const customers = {
     action: 'Delete customer data',
     title: "Delete this customer's data?",
     description:
-      "This permanently deletes the name and email of {{name}}, this chat with all its messages, notes and files, and its alerts, for the customer and your whole team. This can't be undone.",
+      "Everything about {{name}} goes: their name and email, and this chat with its messages, notes, files and alerts. It disappears for them and for your whole team. This can't be undone.",
     confirm: 'Delete permanently',
     failed: "Couldn't delete the customer's data. {{reason}}",
   },

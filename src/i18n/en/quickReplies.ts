@@ -19,9 +19,9 @@ export const quickReplies = {
     title: 'No saved replies',
     description: 'Your quick replies will load as soon as you are back online.',
   },
-  offline: 'Offline – you can use replies, but not change them',
+  offline: 'Offline – showing saved replies',
   failed: {
-    load: "Couldn't load your quick replies",
+    load: "Couldn't load your replies",
     save: "Couldn't save. {{reason}}",
     favorite: "Couldn't change your favorites. {{reason}}",
     delete: "Couldn't delete the reply. {{reason}}",

@@ -1,10 +1,12 @@
 import Star from 'lucide-react-native/icons/star';
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type AccessibilityProps } from 'react-native';
 
 import type { QuickReply } from '../../api/quickReplyApi';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
+import { IsSwipedContext } from '../../components/swipeContext';
 import { Touchable } from '../../components/Touchable';
 import { sizes, spacing } from '../../theme';
 import { formatSpokenSummary, QuickReplySummary } from './QuickReplySummary';
@@ -28,12 +30,14 @@ export function QuickReplyCard({
   accessibilityProps,
 }: QuickReplyCardProps) {
   const { t } = useTranslation();
+  // A press on a swiped card ends the swipe or closes the row.
+  const isSwiped = useContext(IsSwipedContext);
   const { title, favorite } = reply;
   return (
     <Card style={styles.card}>
       <Touchable
         aria-label={formatSpokenSummary(title, text)}
-        onPress={onPress}
+        onPress={isSwiped ? undefined : onPress}
         style={styles.content}
         {...accessibilityProps}
       >
@@ -42,7 +46,7 @@ export function QuickReplyCard({
       <Touchable
         aria-checked={favorite}
         aria-label={t('quickReplies.favorite', { title })}
-        onPress={() => onToggleFavorite(reply)}
+        onPress={isSwiped ? undefined : () => onToggleFavorite(reply)}
         role="checkbox"
         style={styles.star}
       >

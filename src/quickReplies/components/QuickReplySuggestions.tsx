@@ -14,8 +14,8 @@ import { usePlaceholderValues } from '../usePlaceholderValues';
 import { formatSpokenSummary, QuickReplySummary } from './QuickReplySummary';
 
 const MAX_SUGGESTION_COUNT = 12;
-/** Two and a half rows, which fit above the keyboard of a small phone. */
-const MAX_HEIGHT = 150;
+/** Fits above the keyboard of a small phone. The cut-off third row shows that it scrolls. */
+const MAX_HEIGHT = 158;
 
 interface QuickReplySuggestionsProps {
   conversation: Conversation;

@@ -1,29 +1,28 @@
+import { StyleSheet, Text as NativeText } from 'react-native';
+
 import type { MatchSegment } from '../../api/searchApi';
-import { Text } from '../../components/Text';
-import { useColors, type TextVariant } from '../../theme';
+import { createThemedStyles, fontFamilies } from '../../theme';
 
 interface HighlightedTextProps {
   segments: MatchSegment[];
-  /** The variant of the enclosing `Text`. */
-  variant?: TextVariant;
 }
 
-/** Renders inside a `Text`. */
-export function HighlightedText({ segments, variant }: HighlightedTextProps) {
-  const colors = useColors();
-  return segments.map(({ text, is_match }, index) =>
-    is_match ? (
-      <Text
-        color="accent"
-        key={index}
-        style={{ backgroundColor: colors.accentSoft }}
-        variant={variant}
-        weight="bold"
-      >
-        {text}
-      </Text>
-    ) : (
-      text
-    )
-  );
+/** Renders inside a `Text`, and inherits its size. */
+export function HighlightedText({ segments }: HighlightedTextProps) {
+  const styles = useStyles();
+  return segments.map(({ text, is_match }, index) => (
+    <NativeText key={index} style={is_match && styles.match}>
+      {text}
+    </NativeText>
+  ));
 }
+
+const useStyles = createThemedStyles(colors =>
+  StyleSheet.create({
+    match: {
+      backgroundColor: colors.accentSoft,
+      color: colors.accent,
+      fontFamily: fontFamilies.bold,
+    },
+  })
+);

@@ -54,11 +54,7 @@ export function SearchResultCard({ result }: SearchResultCardProps) {
       <View style={styles.content}>
         <View style={styles.line}>
           <Text numberOfLines={1} style={[styles.text, styles.name]} variant="name">
-            {customer.name && !message ? (
-              <HighlightedText segments={result.customer_name} variant="name" />
-            ) : (
-              name
-            )}
+            {customer.name && !message ? <HighlightedText segments={result.customer_name} /> : name}
           </Text>
           <Text color="textMuted" maxFontSizeMultiplier={COMPACT_FONT_SCALE} variant="caption">
             {time}

@@ -29,5 +29,6 @@ export default defineConfig({
       timeout: 240_000,
       use: { deviceScaleFactor: 2 },
     },
+    { name: 'benchmark', testMatch: 'benchmarks/*.benchmark.ts', timeout: 600_000 },
   ],
 });

@@ -15,7 +15,7 @@ export interface Thread {
   messagesBySequence: Record<number, Message>;
   /** Every change up to this revision is applied. Null until the newest page has loaded. */
   cursor: number | null;
-  /** The revision of the last newest page. A history page that is older may lack changes. */
+  /** The revision of the last newest page. Older pages and events may lack changes. */
   baseRevision: number;
   /** The start of the loaded run that continues to the end of the conversation. */
   firstSequence: number;

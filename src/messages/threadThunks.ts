@@ -71,7 +71,7 @@ function resyncMessages(conversationId: string): AppThunk<Promise<void>> {
       // After more than a page of changes, starting from the newest page is faster.
       const { items, revision } = await listMessages(api, conversationId);
       dispatch(threadReset({ conversationId, revision, firstSequence: items[0]?.sequence ?? 1 }));
-      dispatch(messagesReceived({ messages: items }));
+      dispatch(messagesReceived({ messages: items, pageRevision: revision }));
     }
     await dispatch(loadPins(conversationId));
   };
@@ -86,7 +86,7 @@ function loadPins(conversationId: string): AppThunk<Promise<void>> {
     }
     const messages = await listPins(api, conversationId);
     if (selectThread(getState(), conversationId)?.baseRevision === thread.baseRevision) {
-      dispatch(messagesReceived({ messages }));
+      dispatch(messagesReceived({ messages, pageRevision: thread.baseRevision }));
       dispatch(pinsLoaded({ conversationId }));
     }
   };
@@ -99,7 +99,7 @@ function loadHistory(conversationId: string, query: MessageQuery): AppThunk<Prom
     const [first, last] = [items[0]?.sequence, items.at(-1)?.sequence];
     if (thread && revision >= thread.baseRevision && first && last) {
       const isJump = query.around_sequence !== undefined;
-      dispatch(messagesReceived({ messages: items }));
+      dispatch(messagesReceived({ messages: items, pageRevision: revision }));
       dispatch(historyLoaded({ conversationId, range: { first, last }, isJump }));
     }
   };

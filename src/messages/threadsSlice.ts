@@ -110,9 +110,13 @@ export const threadsSlice = createSlice({
     builder
       .addCase(messagesReceived, (state, { payload }) => {
         for (const message of payload.messages) {
-          const messages = state.byConversationId[message.conversation_id]?.messagesBySequence;
-          if (messages && message.revision > (messages[message.sequence]?.revision ?? 0)) {
-            messages[message.sequence] = message;
+          const thread = state.byConversationId[message.conversation_id];
+          if (
+            thread &&
+            (payload.pageRevision ?? message.revision) >= thread.baseRevision &&
+            message.revision > (thread.messagesBySequence[message.sequence]?.revision ?? 0)
+          ) {
+            thread.messagesBySequence[message.sequence] = message;
           }
         }
       })

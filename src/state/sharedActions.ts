@@ -23,7 +23,11 @@ export const storeSubscribed = createAction<{ serverTime: string; receivedAtMs: 
 export const isStoreClosed = isAnyOf(sessionEnded, activeStoreRevoked);
 
 /** Every message from the server passes through this action, whichever way it arrived. */
-export const messagesReceived = createAction<{ messages: Message[] }>('app/messagesReceived');
+export const messagesReceived = createAction<{
+  messages: Message[];
+  /** For a page: the revision of the conversation at which all of `messages` were current. */
+  pageRevision?: number;
+}>('app/messagesReceived');
 export const conversationsErased = createAction<string[]>('app/conversationsErased');
 
 /** A socket event that changes no slice. Features receive it through `useServerEvents`. */

@@ -60,7 +60,7 @@ async def test_invalid_cursor_is_rejected(agent, store_id):
 
 
 async def test_cursor_with_an_offset_that_postgresql_rejects_is_converted(agent, alerts):
-    position = {"created_at": "2028-01-01T00:00:00+23:00", "id": str(uuid4())}
+    position = {"time": "2028-01-01T00:00:00+23:00", "id": str(uuid4())}
     cursor = base64.urlsafe_b64encode(json.dumps(position).encode()).decode()
 
     assert (await fetch_alert_page(agent, cursor=cursor))["items"] == alerts

@@ -1,4 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -36,6 +37,9 @@ export function SignInScreen() {
         <Banner icon={Info} text={t('auth.cancelled')} tone="neutral" />
       )}
       {signInStatus === 'expired' && <Banner icon={Info} text={t('auth.expired')} tone="warning" />}
+      {signInStatus === 'deletionRequested' && (
+        <Banner icon={CircleCheck} text={t('settings.deletion.requested')} tone="success" />
+      )}
       {signInStatus === 'failed' && (
         <Banner
           icon={CircleAlert}

@@ -1,5 +1,5 @@
 import { createDeletionRequest, updatePushEnabled } from '../api/profileApi';
-import { selectAuth } from '../auth/authSlice';
+import { selectAuth, signInStatusChanged } from '../auth/authSlice';
 import { signOut } from '../auth/sessionThunks';
 import { profileReceived } from '../state/sharedActions';
 import type { AppThunk } from '../state/store';
@@ -22,5 +22,6 @@ export function requestDataDeletion(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { api }) => {
     await createDeletionRequest(api);
     await dispatch(signOut());
+    dispatch(signInStatusChanged('deletionRequested'));
   };
 }

@@ -43,7 +43,7 @@ export function AlertCard({ alert, nowMs, onPress }: AlertCardProps) {
       <IconTile {...TILES[alert.kind]} />
       <View style={styles.content}>
         <Text
-          numberOfLines={2}
+          numberOfLines={3}
           style={[styles.text, styles.title]}
           variant="name"
           weight={alert.read ? 'semibold' : 'heavy'}

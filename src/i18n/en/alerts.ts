@@ -22,7 +22,7 @@ export const alerts = {
   unanswered: 'No reply for {{duration}}.',
   unansweredAndUnassigned: 'No reply for {{duration}}. Nobody is assigned yet.',
   idle: 'No answer for {{duration}}. Follow up or close the chat.',
-  permissionHint: 'Notifications are off on this phone',
+  permissionHint: 'Notifications are off',
   turnOn: 'Turn on',
   prompt: {
     title: 'Know when a customer is waiting',

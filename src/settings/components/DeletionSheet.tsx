@@ -11,7 +11,6 @@ import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { Sheet, type SheetController } from '../../components/Sheet';
 import { Text } from '../../components/Text';
-import { useToast } from '../../components/Toast';
 import { describeError } from '../../i18n/describeError';
 import { useAppDispatch } from '../../state/hooks';
 import { useActiveStore } from '../../stores/activeStore';
@@ -28,7 +27,6 @@ interface DeletionSheetProps {
 export function DeletionSheet({ controller }: DeletionSheetProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const showToast = useToast();
   const { isAdmin } = useActiveStore();
   const [isSending, setIsSending] = useState(false);
   const [failureReason, setFailureReason] = useState<string | null>(null);
@@ -38,7 +36,6 @@ export function DeletionSheet({ controller }: DeletionSheetProps) {
     setFailureReason(null);
     try {
       await dispatch(requestDataDeletion());
-      showToast({ text: t('settings.deletion.requested') });
     } catch (error) {
       setFailureReason(describeError(error));
       setIsSending(false);

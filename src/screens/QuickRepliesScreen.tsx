@@ -84,7 +84,7 @@ export function QuickRepliesScreen() {
           value={query}
         />
       )}
-      {isOffline && (
+      {isOffline && replyCount > 0 && (
         <Banner
           icon={WifiOff}
           style={styles.control}

@@ -70,8 +70,8 @@ export function getSortKey(sort: InboxSort, conversation: Conversation): SortKey
 }
 
 export function compareSortKeys(first: SortKey, second: SortKey): number {
-  const idOrder = Number(first.id > second.id) - Number(first.id < second.id);
-  const ascendingOrder = first.timeMs - second.timeMs || idOrder;
+  const ascendingOrder =
+    first.timeMs - second.timeMs || Number(first.id > second.id) - Number(first.id < second.id);
   return (
     first.segmentIndex - second.segmentIndex ||
     (first.isDescending ? -ascendingOrder : ascendingOrder)

@@ -1,4 +1,5 @@
-import { isSameDay } from 'date-fns/isSameDay';
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { startOfDay } from 'date-fns/startOfDay';
 
 import type { Message } from '../api/messageApi';
 import type { OutboxItem } from '../outbox/outboxSlice';
@@ -21,6 +22,8 @@ export type TimelineRow = { key: string } & (
 interface Entry {
   key: string;
   time: string;
+  timeMs: number;
+  dayStartMs: number;
   /** Consecutive entries with the same value can form a group. Null never groups. */
   groupId: string | null;
   content: { message: Message } | { item: OutboxItem };
@@ -34,9 +37,10 @@ interface TimelineContent {
   firstUnreadCount: number | null;
 }
 
+/** An unchanged row keeps its identity, so the list does not render it again. */
 export function buildTimelineRows(content: TimelineContent): TimelineRow[] {
   const entries = [
-    ...content.messages.map(buildMessageEntry),
+    ...content.messages.map(message => buildMessageEntry(message)),
     ...content.outboxItems.map(item => buildOutboxEntry(item, content.agentId)),
   ];
   const isFirstUnread = (entry: Entry) =>
@@ -46,52 +50,58 @@ export function buildTimelineRows(content: TimelineContent): TimelineRow[] {
   const areGrouped = (earlier?: Entry, later?: Entry) =>
     earlier?.groupId != null &&
     earlier.groupId === later?.groupId &&
-    Date.parse(later.time) - Date.parse(earlier.time) <= GROUP_WINDOW_MS &&
-    isSameDay(earlier.time, later.time) &&
+    later.timeMs - earlier.timeMs <= GROUP_WINDOW_MS &&
+    earlier.dayStartMs === later.dayStartMs &&
     !isFirstUnread(later);
 
   return entries.flatMap((entry, index) => {
     const previous = entries[index - 1];
     const rows: TimelineRow[] = [];
-    if (!previous || !isSameDay(previous.time, entry.time)) {
+    if (previous?.dayStartMs !== entry.dayStartMs) {
       rows.push({ type: 'day', key: `day:${entry.key}`, time: entry.time });
     }
     if (isFirstUnread(entry)) {
       rows.push({ type: 'unreadMarker', key: 'unreadMarker' });
     }
-    const position = {
-      startsGroup: !areGrouped(previous, entry),
-      endsGroup: !areGrouped(entry, entries[index + 1]),
-    };
-    return [...rows, buildRow(entry, position)];
+    rows.push(
+      buildRow(entry, !areGrouped(previous, entry), !areGrouped(entry, entries[index + 1]))
+    );
+    return rows;
   });
 }
 
-function buildRow({ key, content }: Entry, position: GroupPosition): TimelineRow {
-  if ('item' in content) {
-    return { type: 'outbox', key, ...content, ...position };
+const buildRow = weakMapMemoize(
+  ({ key, content }: Entry, startsGroup: boolean, endsGroup: boolean): TimelineRow => {
+    if ('item' in content) {
+      return { type: 'outbox', key, ...content, startsGroup, endsGroup };
+    }
+    return content.message.activity
+      ? { type: 'activity', key, ...content }
+      : { type: 'message', key, ...content, startsGroup, endsGroup };
   }
-  return content.message.activity
-    ? { type: 'activity', key, ...content }
-    : { type: 'message', key, ...content, ...position };
-}
+);
 
 // An outbox item and the message that confirms it have the same key, so the list does not shift.
-function buildMessageEntry(message: Message): Entry {
+const buildMessageEntry = weakMapMemoize((message: Message): Entry => {
   const sender = message.sender_agent_id ?? message.sender_type;
   return {
     key: `${sender}:${message.client_id}`,
-    time: message.created_at,
+    ...parseTime(message.created_at),
     groupId: message.activity ? null : `${sender}:${String(message.is_note)}`,
     content: { message },
   };
-}
+});
 
 function buildOutboxEntry(item: OutboxItem, agentId: string): Entry {
   return {
     key: `${agentId}:${item.clientId}`,
-    time: item.createdAt,
+    ...parseTime(item.createdAt),
     groupId: `${agentId}:${String(item.isNote)}`,
     content: { item },
   };
+}
+
+function parseTime(time: string): Pick<Entry, 'dayStartMs' | 'time' | 'timeMs'> {
+  const timeMs = Date.parse(time);
+  return { time, timeMs, dayStartMs: startOfDay(timeMs).getTime() };
 }

@@ -1,14 +1,12 @@
-import { useTranslation } from 'react-i18next';
-
 import type { Message } from '../api/messageApi';
 import { selectConversation } from '../conversations/conversationSelectors';
 import { formatCustomerName } from '../customers/customerName';
+import { i18n } from '../i18n';
 import { useAppSelector } from '../state/hooks';
 import { useActiveStore } from '../stores/activeStore';
 import { useAgentNames } from '../stores/memberQueries';
 
 export function useSenderName(message: Message): string {
-  const { t } = useTranslation();
   const { agent } = useActiveStore();
   const getAgentName = useAgentNames();
   const customerName = useAppSelector(state => {
@@ -19,10 +17,10 @@ export function useSenderName(message: Message): string {
     case 'customer':
       return customerName;
     case 'system_auto':
-      return t('messages.autoReply');
+      return i18n.t('messages.autoReply');
     case 'agent':
       return message.sender_agent_id === agent.id
-        ? t('common.you')
+        ? i18n.t('common.you')
         : getAgentName(message.sender_agent_id);
   }
 }

@@ -1,11 +1,11 @@
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
+import { i18n } from '../../i18n';
 import { useServices } from '../../native/services';
 import { createThemedStyles, spacing } from '../../theme';
 import type { BubbleTone } from '../bubbleTone';
@@ -37,11 +37,12 @@ export function BubbleLayout({
   text,
   footer,
 }: BubbleLayoutProps) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { haptics } = useServices();
   const alignment = tone === 'incoming' ? styles.incoming : styles.outgoing;
-  const heading = [tone === 'note' && t('messages.note'), senderName].filter(Boolean).join(' · ');
+  const heading = [tone === 'note' && i18n.t('messages.note'), senderName]
+    .filter(Boolean)
+    .join(' · ');
   const longPress = Gesture.LongPress()
     .enabled(onLongPress !== undefined)
     .minDuration(LONG_PRESS_DURATION_MS)
@@ -80,7 +81,7 @@ export function BubbleLayout({
           {/* Attachments stay outside, because an accessible view hides its children's actions. */}
           <View
             accessibilityActions={
-              onLongPress && [{ name: 'longpress', label: t('messages.actions.title') }]
+              onLongPress && [{ name: 'longpress', label: i18n.t('messages.actions.title') }]
             }
             accessible
             aria-label={accessibilityLabel}

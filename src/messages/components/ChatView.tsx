@@ -36,9 +36,10 @@ interface ChatViewProps {
 export function ChatView({ conversation, initialSequence, threadRequest }: ChatViewProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const thread = useAppSelector(state => selectThread(state, conversation.id));
-  const hasOutboxItems = useAppSelector(
-    state => selectOutboxItems(state, conversation.id).length > 0
+  const hasContent = useAppSelector(
+    state =>
+      selectThread(state, conversation.id)?.cursor != null ||
+      selectOutboxItems(state, conversation.id).length > 0
   );
   const isOffline = useAppSelector(selectIsOffline);
   const jump = useJumpTarget(conversation.id, initialSequence);
@@ -47,8 +48,7 @@ export function ChatView({ conversation, initialSequence, threadRequest }: ChatV
   const outboxSheet = useItemSheet<OutboxItem>();
   const [edit, setEdit] = useState<MessageEdit | null>(null);
 
-  const isLoaded = thread?.cursor != null;
-  const hasRows = thread && (isLoaded || hasOutboxItems) && !jump.isLoadingInitialTarget;
+  const hasRows = hasContent && !jump.isLoadingInitialTarget;
 
   return (
     <>
@@ -79,7 +79,6 @@ export function ChatView({ conversation, initialSequence, threadRequest }: ChatV
             onOutboxItemLongPress={outboxSheet.openWithItem}
             ref={list}
             targetSequence={jump.sequence}
-            thread={thread}
           />
         ) : (
           <ThreadPlaceholder request={threadRequest} />

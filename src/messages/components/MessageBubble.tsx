@@ -4,10 +4,10 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import Flag from 'lucide-react-native/icons/flag';
 import Pin from 'lucide-react-native/icons/pin';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Message } from '../../api/messageApi';
 import { Icon } from '../../components/Icon';
+import { i18n } from '../../i18n';
 import { MessageAttachments } from '../../media/components/MessageAttachments';
 import { useActiveStore } from '../../stores/activeStore';
 import { useTimeFormats } from '../../time/timeFormats';
@@ -27,6 +27,7 @@ interface MessageBubbleProps extends GroupPosition {
   onLongPress: (message: Message) => void;
 }
 
+// The parts of a bubble call `i18n.t`, because `useTranslation` copies the instance on each mount.
 export const MessageBubble = memo(function MessageBubble({
   message,
   startsGroup,
@@ -35,12 +36,11 @@ export const MessageBubble = memo(function MessageBubble({
   isHighlighted,
   onLongPress,
 }: MessageBubbleProps) {
-  const { t } = useTranslation();
   const { agent } = useActiveStore();
   const senderName = useSenderName(message);
   const time = useTimeFormats().formatClockTime(message.created_at);
   const tone = getBubbleTone(message, agent.id);
-  const text = message.deleted ? t('messages.deleted') : message.body;
+  const text = message.deleted ? i18n.t('messages.deleted') : message.body;
   const isFromColleague = message.sender_type === 'agent' && message.sender_agent_id !== agent.id;
   const isReply = (tone === 'own' || tone === 'colleague') && !message.deleted;
   const isCritical = message.critical_keywords.length > 0;
@@ -51,7 +51,7 @@ export const MessageBubble = memo(function MessageBubble({
   return (
     <BubbleLayout
       accessibilityLabel={[
-        tone === 'note' && t('messages.note'),
+        tone === 'note' && i18n.t('messages.note'),
         senderName,
         time,
         summarizeMessage(message),
@@ -67,22 +67,22 @@ export const MessageBubble = memo(function MessageBubble({
         hasFooter && (
           <BubbleFooter>
             {message.reactions.length > 0 && <ReactionChips message={message} />}
-            {message.pinned && <FooterIcon icon={Pin} label={t('messages.pinned')} />}
+            {message.pinned && <FooterIcon icon={Pin} label={i18n.t('messages.pinned')} />}
             {isCritical && (
-              <FooterIcon color="danger" icon={Flag} isFilled label={t('messages.critical')} />
+              <FooterIcon color="danger" icon={Flag} isFilled label={i18n.t('messages.critical')} />
             )}
             {tone === 'auto' && <Icon color="textMuted" icon={Bot} size={12} />}
             <FooterText
               parts={[
-                tone === 'auto' && t('messages.autoReply'),
-                isEdited && t('messages.edited'),
+                tone === 'auto' && i18n.t('messages.autoReply'),
+                isEdited && i18n.t('messages.edited'),
                 time,
-                isReply && isSeen && t('messages.seen'),
+                isReply && isSeen && i18n.t('messages.seen'),
               ]}
             />
             {isReply && isSeen && <Icon color="accent" icon={CheckCheck} size={14} />}
             {isReply && !isSeen && (
-              <FooterIcon color="accent" icon={Check} label={t('messages.sent')} />
+              <FooterIcon color="accent" icon={Check} label={i18n.t('messages.sent')} />
             )}
           </BubbleFooter>
         )

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useCallback, useImperativeHandle, useMemo, useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import type { Conversation } from '../../api/conversationApi';
 import type { Message } from '../../api/messageApi';
@@ -12,8 +13,8 @@ import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { useActiveStore } from '../../stores/activeStore';
 import { spacing } from '../../theme';
 import { summarizeMessage } from '../messageSummary';
-import { findLastContiguousMessage, getDisplayedRange, type Thread } from '../thread';
-import { selectDisplayedMessages } from '../threadSelectors';
+import { findLastContiguousMessage } from '../thread';
+import { selectDisplayedMessages, selectThreadStatus } from '../threadSelectors';
 import { returnedToEnd } from '../threadsSlice';
 import { loadNewerMessages, loadOlderMessages } from '../threadThunks';
 import { buildTimelineRows, type TimelineRow } from '../timelineRows';
@@ -28,6 +29,8 @@ import { ActivityLine, DaySeparator, UnreadMarker } from './TimelineMarkers';
 
 /** A message that the list starts at is preceded by this many rows of context. */
 const CONTEXT_ROW_COUNT = 2;
+/** Points beyond the viewport. This is the default on phones, and half of that in browsers. */
+const DRAW_DISTANCE = 250;
 
 export interface MessageListHandle {
   scrollToEnd: () => void;
@@ -35,7 +38,6 @@ export interface MessageListHandle {
 
 interface MessageListProps {
   conversation: Conversation;
-  thread: Thread;
   /** The message to start at and to highlight. Without it, the list starts at its end. */
   targetSequence?: number;
   onMessageLongPress: (message: Message) => void;
@@ -45,7 +47,6 @@ interface MessageListProps {
 
 export function MessageList({
   conversation,
-  thread,
   targetSequence,
   onMessageLongPress,
   onOutboxItemLongPress,
@@ -56,9 +57,10 @@ export function MessageList({
   const { id: conversationId, customer_read_sequence: seenSequence } = conversation;
   const messages = useAppSelector(state => selectDisplayedMessages(state, conversationId));
   const outboxItems = useAppSelector(state => selectOutboxItems(state, conversationId));
-  const isDetached = thread.detachedRange !== null;
-  const isLoaded = thread.cursor !== null;
-  const hasOlderMessages = getDisplayedRange(thread).first > 1;
+  const { hasOlderMessages, isDetached, isLoaded } = useAppSelector(
+    state => selectThreadStatus(state, conversationId),
+    shallowEqual
+  );
 
   const olderPages = useHistoryPaging(() => loadOlderMessages(conversationId), hasOlderMessages);
   const newerPages = useHistoryPaging(() => loadNewerMessages(conversationId), isDetached);
@@ -132,6 +134,7 @@ export function MessageList({
       <FlashList
         contentContainerStyle={styles.content}
         data={rows}
+        drawDistance={DRAW_DISTANCE}
         getItemType={getRowType}
         initialScrollIndex={initialIndex}
         keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'none'}

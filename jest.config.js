@@ -11,7 +11,6 @@ const ES_MODULE_PACKAGES = [
   'lucide-react-native',
   'react-native',
   'react-redux',
-  'rn-emoji-keyboard',
   'standard-navigation',
 ];
 

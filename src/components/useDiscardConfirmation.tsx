@@ -31,16 +31,16 @@ export function useDiscardConfirmation(hasUnsavedChanges: boolean): DiscardConfi
   return {
     discardSheet: (
       <ConfirmSheet
-        cancelLabel={t('quickReplies.discard.cancel')}
-        confirmLabel={t('quickReplies.discard.confirm')}
+        cancelLabel={t('common.discard.cancel')}
+        confirmLabel={t('common.discard.confirm')}
         controller={sheet}
-        description={t('quickReplies.discard.description')}
+        description={t('common.discard.description')}
         onConfirm={() => {
           if (sheet.item) {
             navigation.dispatch(sheet.item);
           }
         }}
-        title={t('quickReplies.discard.title')}
+        title={t('common.discard.title')}
       />
     ),
     goBackWithoutConfirmation: () => {

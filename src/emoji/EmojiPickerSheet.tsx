@@ -4,6 +4,8 @@ import { StyleSheet, useWindowDimensions, View, type FlatList } from 'react-nati
 
 import { SearchField } from '../components/SearchField';
 import { Sheet, type SheetController } from '../components/Sheet';
+import { selectSkinTone, skinToneChanged } from '../preferences/preferencesSlice';
+import { useAppDispatch, useAppSelector } from '../state/hooks';
 import { createThemedStyles, sizes, spacing } from '../theme';
 import { CategoryTabs } from './CategoryTabs';
 import { EmojiButton } from './EmojiButton';
@@ -19,11 +21,12 @@ interface EmojiPickerSheetProps {
 
 export function EmojiPickerSheet({ controller, onSelect }: EmojiPickerSheetProps) {
   const { t } = useTranslation();
-  const [skinTone, setSkinTone] = useState<SkinTone>('none');
+  const dispatch = useAppDispatch();
+  const skinTone = useAppSelector(selectSkinTone);
   return (
     <Sheet controller={controller} isScrollable={false} title={t('emoji.title')}>
       <EmojiPicker
-        onChangeSkinTone={setSkinTone}
+        onChangeSkinTone={nextTone => dispatch(skinToneChanged(nextTone))}
         onSelect={emoji => controller.closeThen(() => onSelect(emoji))}
         skinTone={skinTone}
       />

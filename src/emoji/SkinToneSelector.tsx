@@ -31,7 +31,7 @@ export function SkinToneSelector({ selectedTone, onSelect }: SkinToneSelectorPro
 }
 
 export function buildToneSample(skinTone: SkinTone): string {
-  return applySkinTone({ emoji: '✋', toneEnabled: true }, skinTone);
+  return applySkinTone({ emoji: '✋', skin_tone_support: true }, skinTone);
 }
 
 const useStyles = createThemedStyles(colors =>

@@ -1,10 +1,12 @@
-import { emojisByCategory } from 'rn-emoji-keyboard';
+import emojiGroups from 'unicode-emoji-json/data-by-group.json';
 
 import { isSingleEmoji } from '../messages/messageRules';
 import { applySkinTone, CATEGORIES, listEmoji, searchEmoji, SKIN_TONES } from './emojiCatalog';
 
-it('has a category for every emoji of the library', () => {
-  expect(CATEGORIES.flatMap(listEmoji)).toEqual(emojisByCategory.flatMap(({ data }) => data));
+it('has a category for every Unicode group', () => {
+  const listedEmoji = CATEGORIES.flatMap(listEmoji);
+
+  expect(listedEmoji).toEqual(expect.arrayContaining(emojiGroups.map(({ emojis }) => emojis[0])));
 });
 
 it('produces only fully qualified single emoji, in every skin tone', () => {
@@ -20,10 +22,11 @@ it('produces only fully qualified single emoji, in every skin tone', () => {
 
 it.each([
   ['✌️', '✌🏽'],
+  ['🧑‍🤝‍🧑', '🧑🏽‍🤝‍🧑🏽'],
   ['🕵️‍♀️', '🕵🏽‍♀️'],
   ['👩‍❤️‍👨', '👩🏽‍❤️‍👨🏽'],
 ])('applies the medium skin tone to %s as %s', (emoji, expected) => {
-  expect(applySkinTone({ emoji, toneEnabled: true }, 'medium')).toBe(expected);
+  expect(applySkinTone({ emoji, skin_tone_support: true }, 'medium')).toBe(expected);
 });
 
 it.each([

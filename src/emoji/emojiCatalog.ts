@@ -1,11 +1,19 @@
-import { emojisByCategory, type EmojisByCategory } from 'rn-emoji-keyboard';
+import keywordsByEmoji from 'emojilib';
+import emojiGroups from 'unicode-emoji-json/data-by-group.json';
 
 import { containsTerms, rankMatch, splitTerms } from '../search/textMatching';
 
-export type Emoji = EmojisByCategory['data'][number];
+export interface Emoji {
+  emoji: string;
+  name: string;
+  skin_tone_support: boolean;
+}
 
-/** Our categories, by the titles of the library's categories that each contains. */
-const SOURCE_TITLES = {
+/** iOS 16.4, the oldest supported release, cannot draw later emoji. */
+const MAX_EMOJI_VERSION = 15;
+
+/** Our categories, by the slugs of the Unicode groups that each contains. */
+const GROUP_SLUGS = {
   people: ['smileys_emotion', 'people_body'],
   nature: ['animals_nature'],
   food: ['food_drink'],
@@ -16,8 +24,8 @@ const SOURCE_TITLES = {
   flags: ['flags'],
 };
 
-export type Category = keyof typeof SOURCE_TITLES;
-export const CATEGORIES = Object.keys(SOURCE_TITLES) as Category[];
+export type Category = keyof typeof GROUP_SLUGS;
+export const CATEGORIES = Object.keys(GROUP_SLUGS) as Category[];
 
 export const SKIN_TONE_MODIFIERS = {
   none: '',
@@ -31,21 +39,22 @@ export const SKIN_TONE_MODIFIERS = {
 export type SkinTone = keyof typeof SKIN_TONE_MODIFIERS;
 export const SKIN_TONES = Object.keys(SKIN_TONE_MODIFIERS) as SkinTone[];
 
-/** A modifier replaces the variation selector of its base. */
-const MODIFIER_BASE = /(\p{Emoji_Modifier_Base})\uFE0F?/gu;
+/** A modifier replaces the variation selector of its base. Joined hands (U+1F91D) take none. */
+const MODIFIER_BASE = /(?!\u{1F91D}\u200D)(\p{Emoji_Modifier_Base})\uFE0F?/gu;
 
 export function listEmoji(category: Category): Emoji[] {
-  return emojisByCategory
-    .filter(({ title }) => SOURCE_TITLES[category].includes(title))
-    .flatMap(({ data }) => data);
+  return emojiGroups
+    .filter(({ slug }) => GROUP_SLUGS[category].includes(slug))
+    .flatMap(({ emojis }) => emojis)
+    .filter(({ emoji_version }) => Number(emoji_version) <= MAX_EMOJI_VERSION);
 }
 
 /** Orders name matches before keyword matches. A pasted emoji finds itself. */
 export function searchEmoji(query: string): Emoji[] {
   const terms = splitTerms(query);
   return CATEGORIES.flatMap(listEmoji)
-    .filter(({ emoji, name, keywords = [] }) =>
-      containsTerms([emoji, name, ...keywords].join(' '), terms)
+    .filter(({ emoji, name }) =>
+      containsTerms([emoji, name, ...(keywordsByEmoji[emoji] ?? [])].join(' '), terms)
     )
     .map(item => ({ item, rank: rankMatch(item.name, terms) }))
     .sort((first, second) => first.rank - second.rank)
@@ -54,10 +63,10 @@ export function searchEmoji(query: string): Emoji[] {
 
 /** Returns the fully qualified form, which is how the server stores a reaction. */
 export function applySkinTone(
-  { emoji, toneEnabled }: Pick<Emoji, 'emoji' | 'toneEnabled'>,
+  { emoji, skin_tone_support }: Pick<Emoji, 'emoji' | 'skin_tone_support'>,
   skinTone: SkinTone
 ): string {
-  return toneEnabled && skinTone !== 'none'
+  return skin_tone_support && skinTone !== 'none'
     ? emoji.replace(MODIFIER_BASE, `$1${SKIN_TONE_MODIFIERS[skinTone]}`)
     : emoji;
 }

@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { DEFAULT_INBOX_VIEW, type InboxView } from '../conversations/inboxView';
+import type { SkinTone } from '../emoji/emojiCatalog';
 import { sessionEnded } from '../state/sharedActions';
 import type { ColorScheme } from '../theme';
 
@@ -10,12 +11,14 @@ export interface Preferences {
   appearance: Appearance;
   inboxView: InboxView;
   hasSeenNotificationPrompt: boolean;
+  skinTone: SkinTone;
 }
 
 const initialState: Preferences = {
   appearance: 'system',
   inboxView: DEFAULT_INBOX_VIEW,
   hasSeenNotificationPrompt: false,
+  skinTone: 'none',
 };
 
 export const preferencesSlice = createSlice({
@@ -32,6 +35,9 @@ export const preferencesSlice = createSlice({
     inboxViewChanged(state, { payload }: PayloadAction<Partial<InboxView>>) {
       Object.assign(state.inboxView, payload);
     },
+    skinToneChanged(state, { payload }: PayloadAction<SkinTone>) {
+      state.skinTone = payload;
+    },
     notificationPromptSeen(state) {
       state.hasSeenNotificationPrompt = true;
     },
@@ -43,12 +49,22 @@ export const preferencesSlice = createSlice({
   },
   selectors: {
     selectAppearance: state => state.appearance,
+    selectSkinTone: state => state.skinTone,
     selectInboxView: state => state.inboxView,
     selectHasSeenNotificationPrompt: state => state.hasSeenNotificationPrompt,
   },
 });
 
-export const { appearanceChanged, inboxViewChanged, notificationPromptSeen, preferencesRestored } =
-  preferencesSlice.actions;
-export const { selectAppearance, selectHasSeenNotificationPrompt, selectInboxView } =
-  preferencesSlice.selectors;
+export const {
+  appearanceChanged,
+  inboxViewChanged,
+  notificationPromptSeen,
+  preferencesRestored,
+  skinToneChanged,
+} = preferencesSlice.actions;
+export const {
+  selectAppearance,
+  selectHasSeenNotificationPrompt,
+  selectInboxView,
+  selectSkinTone,
+} = preferencesSlice.selectors;

@@ -47,10 +47,4 @@ export const quickReplies = {
   },
   placeholders: { customer: "Customer's first name", agent: 'Your name', store: 'Store name' },
   customerPreview: '[first name]',
-  discard: {
-    title: 'Discard your changes?',
-    description: "What you changed here hasn't been saved.",
-    confirm: 'Discard changes',
-    cancel: 'Keep editing',
-  },
 } as const;

@@ -50,7 +50,7 @@ export function QuickReplyCard({
         role="checkbox"
         style={styles.star}
       >
-        <Icon color={favorite ? 'warning' : 'textMuted'} icon={Star} isFilled={favorite} />
+        <Icon color={favorite ? 'favorite' : 'textMuted'} icon={Star} isFilled={favorite} />
       </Touchable>
     </Card>
   );

@@ -51,7 +51,7 @@ export function QuickReplySuggestions({
             style={styles.row}
           >
             <QuickReplySummary text={text} title={title} />
-            {favorite && <Icon color="warning" icon={Star} isFilled size={sizes.smallIcon} />}
+            {favorite && <Icon color="favorite" icon={Star} isFilled size={sizes.smallIcon} />}
           </Touchable>
         );
       })}

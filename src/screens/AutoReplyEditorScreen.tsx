@@ -42,6 +42,7 @@ export function AutoReplyEditorScreen({ route }: ScreenProps<'AutoReplyEditor'>)
   const savedForm = buildAutoReplyForm(savedReply ?? initialReply, locale.timeZone);
   const form = { ...savedForm, ...edits };
   const errors = findAutoReplyErrors(form);
+  const isValid = !Object.values(errors).some(Boolean);
   const isDeletedElsewhere = initialReply && !savedReply && deletion.isUninitialized;
   const { discardSheet, goBackWithoutConfirmation } = useDiscardConfirmation(
     JSON.stringify(form) !== JSON.stringify(savedForm)
@@ -49,7 +50,7 @@ export function AutoReplyEditorScreen({ route }: ScreenProps<'AutoReplyEditor'>)
 
   async function submitForm(): Promise<void> {
     setHasSubmitted(true);
-    if (Object.values(errors).some(Boolean)) {
+    if (!isValid) {
       return;
     }
     const request = { storeId, autoReplyId: savedReply?.id, form: serializeAutoReplyForm(form) };
@@ -70,7 +71,7 @@ export function AutoReplyEditorScreen({ route }: ScreenProps<'AutoReplyEditor'>)
 
   return (
     <SettingsPage
-      banner={<SaveError error={saving.error} />}
+      banner={<SaveError error={saving.error} hasInvalidField={hasSubmitted && !isValid} />}
       headerAction={
         <Button
           isLoading={saving.isLoading}

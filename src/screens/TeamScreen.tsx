@@ -2,14 +2,13 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
 
 import type { Member } from '../api/memberApi';
-import { Avatar } from '../components/Avatar';
 import { IconButton } from '../components/IconButton';
 import { ListGroup } from '../components/ListGroup';
-import { ListRow } from '../components/ListRow';
 import { useItemSheet } from '../components/Sheet';
 import type { ScreenProps } from '../navigation/routes';
 import { FieldGroup } from '../settings/components/FieldGroup';
 import { InviteList } from '../settings/components/InviteList';
+import { MemberRow } from '../settings/components/MemberRow';
 import { MemberSheet } from '../settings/components/MemberSheet';
 import { QueryPlaceholder } from '../settings/components/QueryPlaceholder';
 import { SettingsPage } from '../settings/components/SettingsPage';
@@ -19,12 +18,10 @@ import { memberQueries } from '../stores/memberQueries';
 /** Only admins open it. It turns read-only for one who is demoted meanwhile. */
 export function TeamScreen({ navigation }: ScreenProps<'Team'>) {
   const { t } = useTranslation();
-  const { storeId, agent, isAdmin } = useActiveStore();
+  const { storeId, isAdmin } = useActiveStore();
   const query = memberQueries.endpoints.listMembers.useQuery(storeId);
   const members = query.currentData?.filter(({ active }) => active);
   const memberSheet = useItemSheet<Member>();
-  const formatName = ({ agent_id, display_name: name }: Member) =>
-    agent_id === agent.id ? t('settings.team.ownName', { name }) : name;
 
   return (
     <SettingsPage
@@ -44,14 +41,10 @@ export function TeamScreen({ navigation }: ScreenProps<'Team'>) {
         <FieldGroup label={t('settings.team.members')}>
           <ListGroup>
             {members.map(member => (
-              <ListRow
-                description={member.email}
-                hasChevron={isAdmin}
+              <MemberRow
                 key={member.agent_id}
-                leading={<Avatar id={member.agent_id} name={member.display_name} size={36} />}
-                onPress={isAdmin ? () => memberSheet.openWithItem(member) : undefined}
-                title={formatName(member)}
-                value={t(`stores.roles.${member.role}`)}
+                member={member}
+                onPress={() => memberSheet.openWithItem(member)}
               />
             ))}
           </ListGroup>

@@ -4,8 +4,8 @@ export type TimerName = 'agent_delay_minutes' | 'customer_idle_minutes';
 
 /** `min` and `max` are the server's bounds, in minutes. */
 export const TIMERS: Record<TimerName, { min: number; max: number; presets: number[] }> = {
-  agent_delay_minutes: { min: 1, max: 1440, presets: [2, 5, 10, 15, 30, 60] },
-  customer_idle_minutes: { min: 5, max: 10_080, presets: [15, 30, 60, 240, 1440, 4320] },
+  agent_delay_minutes: { min: 1, max: 1440, presets: [2, 5, 10, 30, 60] },
+  customer_idle_minutes: { min: 5, max: 10_080, presets: [30, 60, 240, 1440, 4320] },
 };
 
 const NUMBER = String.raw`\d+(?:[.,]\d+)?`;

@@ -6,6 +6,7 @@ export const settings = {
   loadFailed: "Couldn't load the store's rules",
   saving: 'Saving…',
   saveFailed: "Couldn't save. {{reason}}",
+  invalidField: 'Check the highlighted fields.',
   storeRules: 'Store rules',
   appearance: { title: 'Appearance', system: 'System', light: 'Light', dark: 'Dark' },
   notifications: {

@@ -13,7 +13,7 @@ import { spacing } from '../../theme';
 import { parseHours, type AutoReplyErrors, type AutoReplyForm } from '../autoReplyForm';
 import { describeHours, formatWeekday, WEEKDAYS } from '../businessHours';
 import { formatCity } from '../timeZones';
-import { ChipRow, FieldGroup } from './FieldGroup';
+import { FieldGroup } from './FieldGroup';
 import { TimeZoneSheet } from './TimeZoneSheet';
 
 const TIME_FIELDS = ['from', 'to'] as const;
@@ -37,16 +37,17 @@ export function HoursFields({ form, errors, onChange }: HoursFieldsProps) {
   return (
     <>
       <FieldGroup label={t('settings.hours.days')}>
-        <ChipRow>
+        <View style={styles.days}>
           {WEEKDAYS.map(day => (
             <Chip
+              accessibilityLabel={formatWeekday(day)}
               isChecked={form.days.includes(day)}
               key={day}
-              label={formatWeekday(day)}
+              label={formatWeekday(day).charAt(0)}
               onPress={() => toggleDay(day)}
             />
           ))}
-        </ChipRow>
+        </View>
       </FieldGroup>
       <View style={styles.hours}>
         <View style={styles.times}>
@@ -90,6 +91,7 @@ export function HoursFields({ form, errors, onChange }: HoursFieldsProps) {
 }
 
 const styles = StyleSheet.create({
+  days: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   hours: { gap: spacing.sm },
   times: { flexDirection: 'row', gap: spacing.md },
   time: { flex: 1 },

@@ -8,19 +8,25 @@ import { describeSettingsError } from '../describeSettingsError';
 
 interface SaveErrorProps {
   error: unknown;
+  /** For a long form, whose invalid field may be scrolled out of view. */
+  hasInvalidField?: boolean;
 }
 
-/** A `SettingsPage` banner. It renders nothing without an error. */
-export function SaveError({ error }: SaveErrorProps) {
+/** A `SettingsPage` banner. It renders nothing while there is no failure. */
+export function SaveError({ error, hasInvalidField = false }: SaveErrorProps) {
   const { t } = useTranslation();
-  return error ? (
+  if (!error && !hasInvalidField) {
+    return null;
+  }
+  const reason = hasInvalidField ? t('settings.invalidField') : describeSettingsError(error);
+  return (
     <Banner
       icon={CircleAlert}
       style={styles.banner}
-      text={t('settings.saveFailed', { reason: describeSettingsError(error) })}
+      text={t('settings.saveFailed', { reason })}
       tone="danger"
     />
-  ) : null;
+  );
 }
 
 const styles = StyleSheet.create({

@@ -30,6 +30,7 @@ export const media = {
   pages_one: '{{count}} page',
   pages_other: '{{count}} pages',
   open: { image: 'Open photo {{name}}', video: 'Play video {{name}}', document: 'Open {{name}}' },
+  videoCaption: 'Video · {{size}}',
   unavailable: 'Photo unavailable',
   downloading: 'Downloading {{name}}…',
   upload: {

@@ -44,7 +44,8 @@ export function CaptureReview({ capture: { mode, file }, onRetake, onAccept }: C
       <View style={styles.fill}>
         {mode === 'photo' ? (
           <Image
-            alt={t('media.camera.photo')}
+            accessibilityLabel={t('media.camera.photo')}
+            accessible
             cachePolicy="none"
             contentFit="contain"
             source={{ uri: file.uri }}

@@ -59,7 +59,8 @@ export function Viewfinder({
       <View style={styles.preview}>
         <CameraView
           hasAudio={mode === 'video' && microphonePermission === 'granted'}
-          isActive={isActive}
+          // The session has to outlive a recording until its file is complete.
+          isActive={isActive || isRecording}
           mode={mode}
           onError={onError}
           onReady={() => setIsReady(true)}

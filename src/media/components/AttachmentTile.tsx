@@ -38,7 +38,7 @@ function Thumbnail({ attachment, isCompact }: AttachmentTileProps) {
     <UnavailableTile hasLabel={!isCompact} />
   ) : (
     <Image
-      alt=""
+      accessibilityLabel=""
       cachePolicy="memory-disk"
       draggable={false}
       key={source.url}

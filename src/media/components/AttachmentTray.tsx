@@ -19,7 +19,8 @@ import { describeFile } from '../fileDescriptions';
 import { useDraftAttachments } from '../useDraftAttachments';
 import { AttachmentProblems } from './AttachmentProblems';
 import { getDocumentIcon } from './DocumentCard';
-import { LocalFileTile } from './LocalFileTile';
+import { LocalImage } from './LocalImage';
+import { VideoTile } from './TilePlaceholders';
 
 const PREVIEW_SIZE = 72;
 
@@ -97,7 +98,11 @@ function TrayItem({ file, onRemove }: { file: LocalFile; onRemove: () => void })
         </View>
       ) : (
         <View style={[styles.item, styles.preview]}>
-          <LocalFileTile file={file} isCompact />
+          {file.kind === 'video' ? (
+            <VideoTile isCompact sizeBytes={file.sizeBytes} />
+          ) : (
+            <LocalImage path={file.path} />
+          )}
         </View>
       )}
       <Touchable

@@ -15,7 +15,7 @@ import { DocumentCard } from './DocumentCard';
 import { MediaGrid } from './MediaGrid';
 
 /** Shorter than the long press of `BubbleLayout`, so that one touch never triggers both. */
-const MAX_TAP_DURATION_MS = 300;
+const MAX_TAP_DURATION_MS = 250;
 const MAX_FULL_SIZE_TILE_COUNT = 4;
 
 interface MessageAttachmentsProps {

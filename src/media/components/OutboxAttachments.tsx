@@ -12,8 +12,9 @@ import { describeFile, formatFileSize } from '../fileDescriptions';
 import { CancelUploadButton } from './CancelUploadButton';
 import { DarkScheme } from './DarkScheme';
 import { DocumentCard } from './DocumentCard';
-import { LocalFileTile } from './LocalFileTile';
+import { LocalImage } from './LocalImage';
 import { MediaGrid } from './MediaGrid';
+import { OutboxVideoTile } from './TilePlaceholders';
 
 interface OutboxAttachmentsProps {
   item: OutboxItem;
@@ -29,7 +30,9 @@ export function OutboxAttachments({ item }: OutboxAttachmentsProps) {
           getKey={({ path }) => path}
           items={tiles}
           overlay={<GridProgress files={tiles} item={item} />}
-          renderTile={file => <LocalFileTile file={file} isCompact={tiles.length > 1} />}
+          renderTile={({ kind, path }) =>
+            kind === 'video' ? <OutboxVideoTile /> : <LocalImage path={path} />
+          }
         />
       )}
       {documents.map(file => (

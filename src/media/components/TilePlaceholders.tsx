@@ -1,5 +1,6 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
 import Play from 'lucide-react-native/icons/play';
+import Video from 'lucide-react-native/icons/video';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -35,7 +36,9 @@ interface VideoTileProps {
 
 /** The server makes no thumbnail of a video. */
 export function VideoTile({ sizeBytes, isCompact }: VideoTileProps) {
+  const { t } = useTranslation();
   const styles = useTileStyles();
+  const size = formatFileSize(sizeBytes);
   return (
     <DarkScheme>
       <View style={[styles.tile, styles.centered, styles.video]}>
@@ -43,8 +46,20 @@ export function VideoTile({ sizeBytes, isCompact }: VideoTileProps) {
           <Icon color="onAccent" icon={Play} isFilled size={isCompact ? 12 : 20} />
         </View>
         <Text color="textSecondary" maxFontSizeMultiplier={1} variant="caption">
-          {formatFileSize(sizeBytes)}
+          {isCompact ? size : t('media.videoCaption', { size })}
         </Text>
+      </View>
+    </DarkScheme>
+  );
+}
+
+/** Leaves the center free for the upload's progress. */
+export function OutboxVideoTile() {
+  const styles = useTileStyles();
+  return (
+    <DarkScheme>
+      <View style={[styles.tile, styles.video, styles.padded]}>
+        <Icon color="textPrimary" icon={Video} />
       </View>
     </DarkScheme>
   );
@@ -54,6 +69,7 @@ export const useTileStyles = createThemedStyles(colors =>
   StyleSheet.create({
     tile: { backgroundColor: colors.surfaceRaised, flex: 1 },
     centered: { alignItems: 'center', gap: spacing.xs, justifyContent: 'center' },
+    padded: { padding: spacing.md },
     label: { textAlign: 'center' },
     video: { backgroundColor: colorsByScheme.dark.border },
     playButton: {

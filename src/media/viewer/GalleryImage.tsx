@@ -31,12 +31,17 @@ export function GalleryImage({ attachment, bounds, onFailure }: GalleryImageProp
   return (
     <View style={{ height: height * scale, width: width * scale }}>
       {!isLoaded && (
-        <Image alt="" source={getThumbnailSource(source)} style={StyleSheet.absoluteFill} />
+        <Image
+          accessibilityLabel=""
+          source={getThumbnailSource(source)}
+          style={StyleSheet.absoluteFill}
+        />
       )}
       <Image
+        accessibilityLabel={attachment.name}
+        accessible
         // Zooming needs more pixels than the view's size.
         allowDownscaling={width * height > MAX_FULL_RESOLUTION_PIXELS}
-        alt={attachment.name}
         contentFit="contain"
         key={source.url}
         onError={handleLoadError}

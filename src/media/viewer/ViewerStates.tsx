@@ -4,14 +4,18 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { ErrorState } from '../../components/ErrorState';
 import { describeErrorCode } from '../../i18n/describeError';
 import type { MediaKind } from '../../native/mediaServices';
-import { useColors } from '../../theme';
+import { radii, useColors } from '../../theme';
 
 export function LoadingOverlay() {
   const { t } = useTranslation();
   const colors = useColors();
   return (
     <View style={[styles.overlay, styles.inert]}>
-      <ActivityIndicator aria-label={t('common.loading')} color={colors.textPrimary} size="large" />
+      <ActivityIndicator
+        aria-label={t('common.loading')}
+        color={colors.textPrimary}
+        style={[styles.spinner, { backgroundColor: colors.background }]}
+      />
     </View>
   );
 }
@@ -39,6 +43,7 @@ export function FailureOverlay({ kind, errorCode, onRetry }: FailureOverlayProps
 
 const styles = StyleSheet.create({
   overlay: { inset: 0, justifyContent: 'center', position: 'absolute' },
+  spinner: { alignSelf: 'center', borderRadius: radii.full, height: 52, width: 52 },
   inert: { pointerEvents: 'none' },
   transparentToTouches: { pointerEvents: 'box-none' },
 });

@@ -2,25 +2,15 @@ import { Image } from 'expo-image';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 
-import type { LocalFile } from '../../native/mediaServices';
 import { useServices } from '../../native/services';
-import { UnavailableTile, useTileStyles, VideoTile } from './TilePlaceholders';
+import { UnavailableTile, useTileStyles } from './TilePlaceholders';
 
-interface LocalFileTileProps {
-  file: LocalFile;
-  isCompact: boolean;
+interface LocalImageProps {
+  path: string;
 }
 
-/** The preview of an unsent photo or video. It fills its parent. */
-export function LocalFileTile({ file, isCompact }: LocalFileTileProps) {
-  return file.kind === 'video' ? (
-    <VideoTile isCompact={isCompact} sizeBytes={file.sizeBytes} />
-  ) : (
-    <LocalImage path={file.path} />
-  );
-}
-
-function LocalImage({ path }: { path: string }) {
+/** The preview of an unsent photo. It fills its parent. */
+export function LocalImage({ path }: LocalImageProps) {
   const styles = useTileStyles();
   const { files } = useServices();
   // Undefined while it is looked up, and null when the file is missing or cannot be decoded.
@@ -36,7 +26,7 @@ function LocalImage({ path }: { path: string }) {
     <UnavailableTile hasLabel={false} />
   ) : (
     <Image
-      alt=""
+      accessibilityLabel=""
       cachePolicy="memory"
       draggable={false}
       onError={() => setUri(null)}

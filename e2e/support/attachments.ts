@@ -1,4 +1,6 @@
-import type { Page } from '@playwright/test';
+import { writeFile } from 'node:fs/promises';
+
+import { test, type Page } from '@playwright/test';
 
 import type { CustomerClient } from '../../dev/clients/CustomerClient';
 import type { Schemas } from '../../dev/clients/schemas';
@@ -31,7 +33,14 @@ export async function pickFiles(
     page.waitForEvent('filechooser'),
     openAttachSource(page, source),
   ]);
-  await fileChooser.setFiles(files);
+  // Playwright takes many seconds to send a large buffer to the browser, but passes a path at once.
+  const paths = [];
+  for (const { name, buffer } of files) {
+    const filePath = test.info().outputPath(name);
+    await writeFile(filePath, buffer);
+    paths.push(filePath);
+  }
+  await fileChooser.setFiles(paths);
 }
 
 /** Takes a comma-separated list of `library`, `camera` and `microphone`. */

@@ -7,10 +7,8 @@ import { ROOT_DIRECTORY } from '../../dev/stack/paths';
 
 export const MEGABYTE = 1024 * 1024;
 
-/** The shape that Playwright's file chooser takes. */
 export interface SampleFile {
   name: string;
-  mimeType: string;
   buffer: Buffer;
 }
 
@@ -36,7 +34,7 @@ export async function drawPhoto(
 ): Promise<SampleFile> {
   const canvas = await page.evaluateHandle(drawScene, { ...DEFAULT_SCENE, ...scene });
   const dataUrl = await canvas.evaluate(element => element.toDataURL('image/jpeg'));
-  return { name, mimeType: 'image/jpeg', buffer: decodeDataUrl(dataUrl) };
+  return { name, buffer: decodeDataUrl(dataUrl) };
 }
 
 /** A one-second MP4 of the same scene. */
@@ -61,7 +59,7 @@ export async function recordVideo(page: Page, name: string): Promise<SampleFile>
     });
     return [...new Uint8Array(await new Blob(chunks).arrayBuffer())];
   });
-  return { name, mimeType: 'video/mp4', buffer: Buffer.from(bytes) };
+  return { name, buffer: Buffer.from(bytes) };
 }
 
 /** Replaces the fake camera's test pattern with the same scene, until the page reloads. */
@@ -101,17 +99,17 @@ export async function printPdf(page: Page, name: string): Promise<SampleFile> {
     printBackground: true,
   });
   await printPage.close();
-  return { name, mimeType: 'application/pdf', buffer };
+  return { name, buffer };
 }
 
 export function buildTextFile(name: string): SampleFile {
-  return { name, mimeType: 'text/plain', buffer: Buffer.from('Water once a week.\n') };
+  return { name, buffer: Buffer.from('Water once a week.\n') };
 }
 
 /** A browser cannot encode HEIC, so this one is a file of 96 by 64 pixels. */
 export function readHeicPhoto(name: string): SampleFile {
   const buffer = readFileSync(path.join(ROOT_DIRECTORY, 'e2e/fixtures/photo.heic'));
-  return { name, mimeType: 'image/heic', buffer };
+  return { name, buffer };
 }
 
 /** Appends an MP4 `free` box. The readers of the other formats ignore trailing bytes. */

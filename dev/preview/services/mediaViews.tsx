@@ -44,12 +44,12 @@ export function HtmlView({ html, label, onMessage }: HtmlViewProps) {
     window.addEventListener('message', listener);
     return () => window.removeEventListener('message', listener);
   }, []);
-  return (
-    <iframe
-      ref={frame}
-      srcDoc={html.replace('<head>', `<head>${BRIDGE_SCRIPT}`)}
-      style={FILL_STYLE}
-      title={label}
-    />
-  );
+  // axe cannot scan a `srcdoc` frame, whose location has no origin.
+  useEffect(() => {
+    const page = html.replace('<head>', `<head>${BRIDGE_SCRIPT}`);
+    const url = URL.createObjectURL(new Blob([page], { type: 'text/html;charset=utf-8' }));
+    frame.current?.contentWindow?.location.replace(url);
+    return () => URL.revokeObjectURL(url);
+  }, [html]);
+  return <iframe ref={frame} style={FILL_STYLE} title={label} />;
 }

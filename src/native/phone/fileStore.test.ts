@@ -4,7 +4,7 @@ import { Image } from 'expo-image';
 import { buildLocalFile } from '../../../test/builders';
 import { fileStore, getDownloadDirectory } from './fileStore';
 
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-image', () => ({
   Image: { clearDiskCache: jest.fn(), clearMemoryCache: jest.fn() },
 }));

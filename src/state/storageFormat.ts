@@ -50,6 +50,12 @@ export interface StoreCache {
   resources: Record<string, unknown>;
 }
 
+interface CachedQuery {
+  endpointName?: string;
+  originalArgs?: unknown;
+  data?: object;
+}
+
 export function buildDeviceEntries({ auth, preferences }: RootState): Entries {
   const data = { preferences, profile: auth.profile, activeStoreId: auth.activeStoreId };
   return new Map(Object.entries(data).filter(([, value]) => value !== null));
@@ -83,9 +89,9 @@ export function buildCacheEntries(state: RootState, storeId: string): Entries {
       entries.set(`thread/${id}`, buildThreadCache(thread));
     }
   }
-  for (const { endpointName = '', originalArgs, data } of Object.values(resources.queries).flatMap(
-    query => query ?? []
-  )) {
+  // The endpoints are injected by other modules, so the state's type does not know them.
+  const queries = Object.values(resources.queries) as CachedQuery[];
+  for (const { endpointName = '', originalArgs, data } of queries) {
     if (CACHED_ENDPOINTS.includes(endpointName) && originalArgs === storeId && data) {
       entries.set(`resource/${endpointName}`, keepFirstPage(data));
     }

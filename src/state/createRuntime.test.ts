@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { advanceTime, AGENT_ID } from '../../test';
+import { advanceTime, AGENT_ID, type TestApp } from '../../test';
 import { faultPlanArbitrary, injectFaults } from '../../test/simulation/faults';
 import { Simulation, stepArbitrary } from '../../test/simulation/Simulation';
 import { selectInboxIds, selectUnreadCount } from '../conversations/conversationSelectors';
@@ -13,7 +13,7 @@ import {
 
 const PARAMETERS = {
   seed: Number(process.env.PROPERTY_SEED ?? 1),
-  numRuns: Number(process.env.PROPERTY_RUN_COUNT ?? 25),
+  numRuns: Number(process.env.PROPERTY_RUN_COUNT ?? 50),
 };
 /** Covers the slowest request, a heartbeat timeout and a resync. */
 const RECOVERY_MS = 90_000;
@@ -82,17 +82,24 @@ it("converges on the server's inbox", () =>
     expect(rows).toMatchObject(expectedRows);
   }));
 
+function expectThreadToMatchServer({ server, state }: TestApp, id: string) {
+  const messages = server.listMessages(id);
+  const { first, last } = getDisplayedRange(selectThread(state, id));
+  expect(selectDisplayedMessages(state, id)).toEqual(messages.slice(first - 1, last));
+  expect(new Set(selectPinnedMessages(state, id))).toEqual(
+    new Set(messages.filter(({ pinned }) => pinned))
+  );
+}
+
 it("converges on the server's messages and pins", () =>
   checkAfterFaults(async simulation => {
-    const { app, server } = simulation;
+    const { app, syncedConversationId } = simulation;
+    // The open chat must converge without being opened again.
+    if (syncedConversationId && syncedConversationId === app.state.threads.openConversationId) {
+      expectThreadToMatchServer(app, syncedConversationId);
+    }
     for (const id of simulation.listConversationIds()) {
       await app.openConversation(id);
-
-      const messages = server.listMessages(id);
-      const { first, last } = getDisplayedRange(selectThread(app.state, id));
-      expect(selectDisplayedMessages(app.state, id)).toEqual(messages.slice(first - 1, last));
-      expect(new Set(selectPinnedMessages(app.state, id))).toEqual(
-        new Set(messages.filter(({ pinned }) => pinned))
-      );
+      expectThreadToMatchServer(app, id);
     }
   }));

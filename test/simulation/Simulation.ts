@@ -4,7 +4,12 @@ import { markRead } from '../../src/conversations/conversationThunks';
 import { changeInboxView } from '../../src/conversations/inboxThunks';
 import { findLastContiguousMessage } from '../../src/messages/thread';
 import { selectDisplayedMessages } from '../../src/messages/threadSelectors';
-import { loadOlderMessages, revealMessage } from '../../src/messages/threadThunks';
+import { threadOpened } from '../../src/messages/threadsSlice';
+import {
+  loadOlderMessages,
+  resyncConversation,
+  revealMessage,
+} from '../../src/messages/threadThunks';
 import { retryRequested } from '../../src/outbox/outboxSlice';
 import { queueDraft } from '../../src/outbox/outboxThunks';
 import { openStore } from '../../src/stores/openStore';
@@ -40,8 +45,7 @@ type Action = (simulation: Simulation, choice: number) => unknown;
 const ACTIONS = {
   sendMessage: (simulation, choice) => simulation.sendMessage(choice),
   retryFailedMessages: simulation => simulation.retryFailedMessages(),
-  openConversation: (simulation, choice) =>
-    simulation.app.openConversation(simulation.pickConversationId(choice)),
+  openConversation: (simulation, choice) => simulation.openConversation(choice),
   readOpenConversation: simulation => simulation.readOpenConversation(),
   loadHistory: (simulation, choice) => simulation.loadHistory(choice),
   changeView: ({ app }, choice) =>
@@ -49,9 +53,9 @@ const ACTIONS = {
   switchStore: ({ app }, choice) =>
     void app.dispatch(openStore(choice % 2 ? OTHER_STORE_ID : STORE_ID)),
   restartApp: simulation => simulation.restartApp(),
-  setOnline: ({ app }, choice) => app.setOnline(choice % 2 === 0),
-  setForeground: ({ app }, choice) => app.setForeground(choice % 2 === 0),
-  setReachable: ({ server }, choice) => server.setReachable(choice % 2 === 0),
+  setOnline: ({ app }, choice) => app.setOnline(choice % 4 !== 1),
+  setForeground: ({ app }, choice) => app.setForeground(choice % 4 !== 1),
+  setReachable: ({ server }, choice) => server.setReachable(choice % 4 !== 1),
   closeSockets: ({ server }) => server.sockets.closeSockets(),
   expireAccessTokens: ({ server }) => server.accessTokens.clear(),
   createConversation: ({ server }) => server.createConversation(),
@@ -62,9 +66,9 @@ const ACTIONS = {
     }
   },
   editMessage: (simulation, choice) =>
-    simulation.server.updateMessage(simulation.pickMessage(choice).id, {
-      edited_at: getCurrentTime(),
-    }),
+    ['Edited', 'Edited again'].forEach(body =>
+      simulation.server.updateMessage(simulation.pickMessage(choice).id, { body })
+    ),
   togglePin: (simulation, choice) => {
     const { id, pinned } = simulation.pickMessage(choice % 6);
     const pinned_at = pinned ? null : getCurrentTime();
@@ -97,6 +101,7 @@ export const stepArbitrary: fc.Arbitrary<Step> = fc.record({
         'sendMessage',
         'createCustomerMessages',
         'openConversation',
+        'editMessage',
         'togglePin'
       ),
     }
@@ -109,6 +114,9 @@ export const stepArbitrary: fc.Arbitrary<Step> = fc.record({
 export class Simulation {
   /** Everything that the agent sent, in order. */
   readonly queuedMessages: QueuedMessage[] = [];
+  /** The chat that was last opened, once it has loaded without showing an error. */
+  syncedConversationId: string | null = null;
+  private lastOpenRequest: Promise<void> | undefined;
   private processStorage: ReturnType<typeof createProcessStorage> | undefined;
 
   private constructor(
@@ -142,7 +150,11 @@ export class Simulation {
   }
 
   pickMessage(choice: number) {
-    return pickItem(this.server.listMessages(this.pickConversationId(choice)), choice);
+    const messages = this.server.listMessages(this.pickConversationId(choice));
+    return pickItem(
+      messages.filter(({ sender_type }) => sender_type === 'customer'),
+      choice
+    );
   }
 
   async sendMessage(choice: number): Promise<void> {
@@ -152,6 +164,22 @@ export class Simulation {
     await advanceTime(choice % 10);
     this.app.dispatch(queueDraft(conversationId));
     this.queuedMessages.push({ conversationId, body, queuedAtMs: Date.now(), mayBeLost: false });
+  }
+
+  openConversation(choice: number): void {
+    const conversationId = this.pickConversationId(choice);
+    this.syncedConversationId = null;
+    this.app.dispatch(threadOpened({ conversationId, openedAtMs: Date.now() }));
+    const request = this.app.dispatch(resyncConversation(conversationId));
+    this.lastOpenRequest = request;
+    request.then(
+      () => {
+        if (request === this.lastOpenRequest) {
+          this.syncedConversationId = conversationId;
+        }
+      },
+      () => undefined
+    );
   }
 
   retryFailedMessages(): void {

@@ -23,6 +23,8 @@ function chooseRarely<Fault extends string>(...faults: Fault[]): fc.Arbitrary<Fa
 
 /** Successive requests and frames take the entries of each list in rotation. */
 export const faultPlanArbitrary = fc.record({
+  // A stall ends in a resync, which would hide most faults in the handling of events.
+  allowsStalls: fc.boolean(),
   requests: fc.array(
     fc.record({
       requestLatencyMs: latencyArbitrary,
@@ -32,7 +34,7 @@ export const faultPlanArbitrary = fc.record({
     { minLength: 1, maxLength: 31, size: 'max' }
   ),
   frames: fc.array(
-    fc.record({ latencyMs: fc.nat(1500), fault: chooseRarely('duplicate', 'duplicate', 'stall') }),
+    fc.record({ latencyMs: fc.nat(1500), fault: chooseRarely('duplicate', 'stall') }),
     { minLength: 1, maxLength: 31, size: 'max' }
   ),
 });
@@ -68,7 +70,7 @@ export function injectFaults(server: FakeServer, plan: FaultPlan): () => void {
   // A socket that loses one frame loses all later ones, as a TCP connection does.
   server.sockets.scheduleDelivery = (deliver, socket) => {
     const { fault, latencyMs } = isActive ? frameFaults.next().value : NO_FRAME_FAULT;
-    if (fault === 'stall') {
+    if (fault === 'stall' && plan.allowsStalls) {
       stalledSockets.add(socket);
     }
     if (!stalledSockets.has(socket)) {

@@ -9,8 +9,12 @@ export const FILL_STYLE: CSSProperties = {
   width: '100%',
 };
 
-const BRIDGE_SCRIPT =
-  '<script>ReactNativeWebView = { postMessage: text => parent.postMessage(text, "*") }</script>';
+/** Browser extensions and axe also post from the frame, so the page's messages have their own key. */
+const BRIDGE_SCRIPT = `<script>
+  ReactNativeWebView = { postMessage: webViewText => parent.postMessage({ webViewText }, '*') };
+</script>`;
+
+type FrameMessage = MessageEvent<{ webViewText?: string } | null>;
 
 export function VideoPlayer({ uri, isPaused, onLoad, onError }: VideoPlayerProps) {
   const videoElement = useRef<HTMLVideoElement>(null);
@@ -34,22 +38,22 @@ export function VideoPlayer({ uri, isPaused, onLoad, onError }: VideoPlayerProps
 
 export function HtmlView({ html, label, onMessage }: HtmlViewProps) {
   const frame = useRef<HTMLIFrameElement>(null);
-  const handleMessage = useEffectEvent(({ source, data }: MessageEvent<unknown>) => {
-    if (source === frame.current?.contentWindow && typeof data === 'string') {
-      onMessage(data);
+  const handleMessage = useEffectEvent(({ source, data }: FrameMessage) => {
+    if (source === frame.current?.contentWindow && data?.webViewText !== undefined) {
+      onMessage(data.webViewText);
     }
   });
   useEffect(() => {
-    const listener = (event: MessageEvent<unknown>) => handleMessage(event);
+    const listener = (event: FrameMessage) => handleMessage(event);
     window.addEventListener('message', listener);
     return () => window.removeEventListener('message', listener);
   }, []);
-  // axe cannot scan a `srcdoc` frame, whose location has no origin.
-  useEffect(() => {
-    const page = html.replace('<head>', `<head>${BRIDGE_SCRIPT}`);
-    const url = URL.createObjectURL(new Blob([page], { type: 'text/html;charset=utf-8' }));
-    frame.current?.contentWindow?.location.replace(url);
-    return () => URL.revokeObjectURL(url);
-  }, [html]);
-  return <iframe ref={frame} style={FILL_STYLE} title={label} />;
+  return (
+    <iframe
+      ref={frame}
+      srcDoc={html.replace('<head>', `<head>${BRIDGE_SCRIPT}`)}
+      style={FILL_STYLE}
+      title={label}
+    />
+  );
 }

@@ -4,7 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../theme';
+import { COMPACT_FONT_SCALE, spacing } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -53,7 +53,7 @@ export function ListRow({
         {description !== undefined && <Text color="textMuted">{description}</Text>}
       </View>
       {value !== undefined && (
-        <Text color="textMuted" style={styles.value}>
+        <Text color="textMuted" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.value}>
           {value}
         </Text>
       )}

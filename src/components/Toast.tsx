@@ -98,7 +98,7 @@ const useStyles = createThemedStyles(colors =>
       gap: spacing.md,
       paddingHorizontal: spacing.lg,
     },
-    text: { flex: 1, paddingVertical: 14 },
+    text: { flex: 1, minWidth: 0, paddingVertical: 14 },
     action: {
       alignItems: 'flex-end',
       justifyContent: 'center',

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 
 import { sizes, useColors, type ColorName } from '../theme';
 
@@ -10,7 +11,7 @@ interface IconProps {
 }
 
 /** A decorative icon. The control that contains it carries the accessibility label. */
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   color = 'textSecondary',
   size = sizes.icon,
@@ -20,4 +21,4 @@ export function Icon({
   return (
     <Glyph aria-hidden color={colors[color]} fill={isFilled ? colors[color] : 'none'} size={size} />
   );
-}
+});

@@ -77,7 +77,16 @@ interface SheetProps {
   children: ReactNode;
 }
 
-export function Sheet({
+/** Mounts nothing until it first opens: a screen has several sheets, and most stay closed. */
+export function Sheet(props: SheetProps) {
+  const [hasOpened, setHasOpened] = useState(false);
+  if (props.controller.isVisible && !hasOpened) {
+    setHasOpened(true);
+  }
+  return hasOpened && <SheetModal {...props} />;
+}
+
+function SheetModal({
   controller,
   title,
   isTitleHidden = false,

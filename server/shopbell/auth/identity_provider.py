@@ -53,8 +53,8 @@ class IdentityProviderClient:
                 code=form.code, code_verifier=form.code_verifier, redirect_uri=form.redirect_uri
             )
             claims = await self._validate_id_token(tokens.get("id_token") or "", nonce=form.nonce)
-            if "email" not in claims:
-                claims = await self._fetch_user_info(tokens, subject=claims["sub"]) | claims
+            if self._requires_user_info(claims):
+                claims = await self._fetch_user_info(tokens, claims=claims) | claims
         # Authlib raises ValueError for a response that is not JSON, such as a maintenance page.
         except (httpx2.HTTPError, jwt.PyJWKClientConnectionError, ValueError) as error:
             raise ServiceUnavailableError(
@@ -90,13 +90,25 @@ class IdentityProviderClient:
         ).validate(leeway=CLOCK_SKEW_SECONDS)
         return claims
 
-    async def _fetch_user_info(self, tokens: dict[str, Any], *, subject: str) -> dict[str, Any]:
-        """A conforming provider may return profile claims from its UserInfo endpoint only."""
+    def _requires_user_info(self, claims: dict[str, Any]) -> bool:
+        """A conforming provider may return these claims from its UserInfo endpoint only."""
+        is_verification_known = (
+            "email_verified" in claims or self._settings.oidc_trust_missing_email_verified
+        )
+        return "email" not in claims or not is_verification_known
+
+    async def _fetch_user_info(
+        self, tokens: dict[str, Any], *, claims: dict[str, Any]
+    ) -> dict[str, Any]:
+        """Return no claims if the response has another `sub` or `email` than the ID token."""
         metadata = await self._oauth_client.load_server_metadata()
         if "userinfo_endpoint" not in metadata:
             return {}
         user_info = dict(await self._oauth_client.userinfo(token=tokens))
-        return user_info if user_info.get("sub") == subject else {}
+        is_same_identity = all(
+            user_info.get(name) == claims[name] for name in ("sub", "email") if name in claims
+        )
+        return user_info if is_same_identity else {}
 
     def _build_identity(self, claims: dict[str, Any]) -> Identity:
         email = str(clean_text(claims.get("email") or "")).lower()
@@ -105,7 +117,10 @@ class IdentityProviderClient:
         email_verified = claims.get(
             "email_verified", self._settings.oidc_trust_missing_email_verified
         )
-        display_name = str(clean_text(claims.get("name") or "")) or email.partition("@")[0]
+        display_name = str(clean_text(claims.get("name") or "")) or email
+        # Customers see the display name, and some providers default `name` to the address.
+        if display_name.lower() == email:
+            display_name = display_name.partition("@")[0]
         picture = str(clean_text(claims.get("picture")))
         return Identity(
             issuer=claims["iss"],

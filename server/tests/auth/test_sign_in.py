@@ -95,6 +95,25 @@ async def test_email_is_read_from_user_info_if_the_id_token_has_none(server, pro
     assert profile["agent"]["display_name"] == "info"
 
 
+@pytest.mark.parametrize(
+    ("verified_email", "expected_count"), [("jo@example.com", 1), ("other@example.com", 0)]
+)
+async def test_user_info_verifies_only_its_own_address(
+    server, provider, invite, verified_email, expected_count
+):
+    provider.user_info = {"sub": "subject-1", "email": verified_email, "email_verified": True}
+
+    profile = await sign_in(server, provider.authorize(email_verified=None))
+
+    assert len(profile["memberships"]) == expected_count
+
+
+async def test_name_that_is_an_email_address_loses_its_domain(server, provider):
+    profile = await sign_in(server, provider.authorize(name="Jo@example.com"))
+
+    assert profile["agent"]["display_name"] == "Jo"
+
+
 async def test_user_info_of_another_subject_is_ignored(anonymous, provider):
     provider.user_info = {"sub": "subject-2", "email": "info@example.com"}
 

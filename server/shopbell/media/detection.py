@@ -13,6 +13,7 @@ from shopbell.media import formats
 from shopbell.media.errors import FileDamagedError, UnsupportedFileTypeError
 from shopbell.media.formats import FileFormat
 from shopbell.media.models import MediaKind
+from shopbell.media.sizes import validate_file_size
 
 HEADER_SIZE_BYTES = 8192
 ZIP_SIGNATURE = b"PK\x03\x04"
@@ -42,6 +43,10 @@ def detect_format(file: BinaryIO, *, name: str) -> FileFormat:
     # Text has no signature, and HTML, SVG and scripts are text too, so `name` must agree.
     if PurePosixPath(name).suffix.lower() == ".txt" and is_text(header):
         return formats.TXT
+
+    # Only documents use these containers, and their parsers need memory in proportion to the size.
+    if header.startswith((ZIP_SIGNATURE, olefile.MAGIC)):
+        validate_file_size(file, MediaKind.DOCUMENT)
 
     if header.startswith(ZIP_SIGNATURE):
         file_format = detect_zip_format(file)

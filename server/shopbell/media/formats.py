@@ -1,16 +1,8 @@
-"""The accepted file formats and their size limits."""
+"""The accepted file formats."""
 
 from dataclasses import dataclass
 
-from shopbell.config import MEGABYTE
 from shopbell.media.models import MediaKind
-
-MAX_SIZE_BYTES_BY_KIND = {
-    MediaKind.IMAGE: 10 * MEGABYTE,
-    MediaKind.VIDEO: 100 * MEGABYTE,
-    MediaKind.DOCUMENT: 25 * MEGABYTE,
-}
-MAX_FILE_SIZE_BYTES = max(MAX_SIZE_BYTES_BY_KIND.values())
 
 
 @dataclass(frozen=True)

@@ -117,6 +117,9 @@ def create_thumbnail(image: Image.Image) -> BinaryIO:
     if image.mode in ("1", "P"):
         # Pillow resizes these modes without filtering, which makes text unreadable.
         image = image.convert("RGBA")
+    elif image.mode == "I;16":
+        # Pillow converts 16-bit samples by clipping them, which turns the image white.
+        image = image.point(lambda sample: sample / 256).convert("L")
     thumbnail = flatten_image(image.resize(size, reducing_gap=2))
     output = BytesIO()
     thumbnail.save(output, "JPEG", quality=THUMBNAIL_QUALITY, icc_profile=icc_profile)

@@ -1,6 +1,5 @@
 """Turns an uploaded file into the content and the metadata that are stored."""
 
-import os
 from dataclasses import dataclass
 from typing import BinaryIO
 
@@ -8,11 +7,11 @@ from anyio import CapacityLimiter, to_thread
 
 from shopbell.media import formats
 from shopbell.media.detection import detect_format
-from shopbell.media.errors import FileTooLargeError
-from shopbell.media.formats import MAX_SIZE_BYTES_BY_KIND, FileFormat
+from shopbell.media.formats import FileFormat
 from shopbell.media.images import process_image
 from shopbell.media.models import MediaKind
 from shopbell.media.pdfs import PdfReader
+from shopbell.media.sizes import get_file_size, validate_file_size
 from shopbell.media.videos import validate_video
 
 # A decoded image takes four bytes a pixel, so this count bounds the process's memory.
@@ -49,14 +48,7 @@ class FileProcessor:
 
 def validate_file(file: BinaryIO, name: str) -> FileFormat:
     file_format = detect_format(file, name=name)
-    size_bytes = get_file_size(file)
-    max_size_bytes = MAX_SIZE_BYTES_BY_KIND[file_format.kind]
-    if size_bytes > max_size_bytes:
-        raise FileTooLargeError(max_size_bytes=max_size_bytes)
+    validate_file_size(file, file_format.kind)
     if file_format.kind == MediaKind.VIDEO:
-        validate_video(file, file_format, size_bytes=size_bytes)
+        validate_video(file, file_format, size_bytes=get_file_size(file))
     return file_format
-
-
-def get_file_size(file: BinaryIO) -> int:
-    return file.seek(0, os.SEEK_END)

@@ -14,12 +14,12 @@ from shopbell.context import AppContext
 from shopbell.database import begin_transaction
 from shopbell.errors import InvalidInputError, NotFoundError
 from shopbell.media.errors import FileTooLargeError
-from shopbell.media.formats import MAX_FILE_SIZE_BYTES
 from shopbell.media.models import Media
 from shopbell.media.names import clean_file_name, match_extension
-from shopbell.media.processing import ProcessedFile, get_file_size
+from shopbell.media.processing import ProcessedFile
 from shopbell.media.quotas import enforce_visitor_quotas
 from shopbell.media.service import delete_media, get_media
+from shopbell.media.sizes import MAX_FILE_SIZE_BYTES, get_file_size
 from shopbell.media.storage import translate_storage_errors
 from shopbell.middleware.body_limit import limit_request_body
 

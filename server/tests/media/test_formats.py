@@ -102,3 +102,12 @@ async def test_file_at_its_limit_is_accepted(agent):
     attachment = await upload_file(agent, "log.txt", b"x" * 25 * MEGABYTE)
 
     assert attachment["size_bytes"] == 25 * MEGABYTE
+
+
+@pytest.mark.parametrize("name", ["letter.doc", "letter.docx"])
+async def test_oversized_container_is_refused_before_it_is_parsed(agent, name):
+    signature = ACCEPTED_FILES[name][0][:8]
+
+    response = await post_file(agent, name, signature.ljust(25 * MEGABYTE + 1))
+
+    assert (response.status_code, response.json()["code"]) == (413, "file_too_large")

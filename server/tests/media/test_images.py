@@ -97,3 +97,12 @@ async def test_thumbnail_of_a_palette_image_is_filtered(agent):
 
     thumbnail = await download_image(agent, attachment["thumbnail_url"])
     assert thumbnail.getpixel((400, 25)) == pytest.approx((128, 128, 128), abs=20)
+
+
+async def test_thumbnail_of_a_16_bit_image_keeps_its_brightness(agent):
+    content = files.encode_image(Image.new("I;16", (10, 10), 2**15), "PNG")
+
+    attachment = await upload_file(agent, "scan.png", content)
+
+    thumbnail = await download_image(agent, attachment["thumbnail_url"])
+    assert thumbnail.getpixel((5, 5)) == pytest.approx((128, 128, 128), abs=2)

@@ -127,3 +127,12 @@ async def test_agent_uploads_do_not_use_the_store_quota(agent, visitor):
     await upload_file(agent, "catalog.txt", HALF_MEGABYTE * 6)
 
     assert (await post_file(visitor, "b.txt", b"x")).status_code == 201
+
+
+@pytest.mark.parametrize("content", [b"no boundary", b"--b\r\nbad header\r\n\r\n", b"--b\r\n"])
+async def test_malformed_multipart_body_is_refused(visitor, content):
+    headers = {"Content-Type": "multipart/form-data; boundary=b"}
+
+    response = await visitor.post("/widget/media", headers=headers, content=content)
+
+    assert response.status_code in (400, 422)

@@ -128,8 +128,9 @@ async def delete_agent(session: AsyncSession, *, agent_id: UUID, now: datetime) 
         .where(Media.uploader_agent_id == agent_id, Media.message_id.is_(None))
         .values(delete_after=now)
     )
-    # An unverified address can belong to someone else, whose invites must stay.
+    # An unverified address can belong to someone else, who keeps their invites and gets no mail.
     if agent.is_email_verified:
+        await queue_deletion_confirmation(session, email=agent.email, now=now)
         invited_store_ids = await session.scalars(
             delete(Invite).where(Invite.email == agent.email).returning(Invite.store_id)
         )
@@ -137,5 +138,4 @@ async def delete_agent(session: AsyncSession, *, agent_id: UUID, now: datetime) 
             publish_store_update(session, store_id=store_id, resource="invites")
     for store_id in await list_store_ids(session, agent_id=agent_id):
         publish_store_update(session, store_id=store_id, resource="members")
-    await queue_deletion_confirmation(session, email=agent.email, now=now)
     await session.execute(delete(Agent).where(Agent.id == agent_id))

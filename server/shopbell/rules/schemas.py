@@ -17,6 +17,7 @@ from shopbell.schemas import Cleaned, Schema
 
 MAX_KEYWORD_COUNT = 200
 MAX_KEYWORD_LENGTH = 50
+MAX_KEYWORD_LIST_LENGTH = 500
 
 
 def require_range(minimum: int, maximum: int) -> AfterValidator:
@@ -38,6 +39,16 @@ def validate_keywords(entries: list[str]) -> list[str]:
     if length > MAX_KEYWORD_LENGTH:
         raise ValueError(f"keyword length={length} exceeds max_length={MAX_KEYWORD_LENGTH}")
     return keywords
+
+
+def normalize_keyword_list(text: str) -> str:
+    """The limit applies to the result too, so that a client can send a stored list back."""
+    keyword_list = ", ".join(validate_keywords([text]))
+    if len(keyword_list) > MAX_KEYWORD_LIST_LENGTH:
+        raise ValueError(
+            f"keyword list length={len(keyword_list)} exceeds max_length={MAX_KEYWORD_LIST_LENGTH}"
+        )
+    return keyword_list
 
 
 def validate_dashboard_url(url: str) -> str | None:
@@ -103,7 +114,7 @@ class BusinessHours(Schema):
 
 class AutoReplyWrite(Schema):
     trigger: AutoReplyTrigger
-    keyword: Annotated[str, Field(max_length=500), Cleaned] | None = None
+    keyword: Annotated[str, Field(max_length=MAX_KEYWORD_LIST_LENGTH), Cleaned] | None = None
     """Required by the `keyword` trigger. Commas separate alternatives."""
     hours: BusinessHours | None = None
     """Required by the `outside_hours` trigger."""
@@ -114,7 +125,7 @@ class AutoReplyWrite(Schema):
     def validate_trigger_fields(self) -> Self:
         """Require the trigger's own field, and drop the fields of other triggers."""
         if self.trigger == AutoReplyTrigger.KEYWORD:
-            self.keyword = ", ".join(validate_keywords([self.keyword or ""]))
+            self.keyword = normalize_keyword_list(self.keyword or "")
             if not self.keyword:
                 raise ValueError(f"trigger={self.trigger} requires keyword")
         else:

@@ -30,11 +30,11 @@ async def create_invite(
     if await session.scalar(select(active_member.exists())):
         raise ConflictError("already_member", f"email={form.email} belongs to an active member")
 
-    terms = {"role": form.role, "created_at": now, "expires_at": now + INVITE_LIFETIME}
+    values = {"role": form.role, "created_at": now, "expires_at": now + INVITE_LIFETIME}
     invites = await session.scalars(
         insert(Invite)
-        .values(store_id=store_id, email=form.email, **terms)
-        .on_conflict_do_update(index_elements=[Invite.email, Invite.store_id], set_=terms)
+        .values(store_id=store_id, email=form.email, **values)
+        .on_conflict_do_update(index_elements=[Invite.email, Invite.store_id], set_=values)
         .returning(Invite)
     )
     invite = invites.one()
@@ -72,13 +72,13 @@ async def claim_invites(session: AsyncSession, *, agent: Agent, now: datetime) -
         .returning(Invite.store_id, Invite.role)
     )
     for store_id, role in invites.all():
-        terms = {"role": role, "active": True, "created_at": now}
+        values = {"role": role, "active": True, "created_at": now}
         await session.execute(
             insert(Membership)
-            .values(store_id=store_id, agent_id=agent.id, **terms)
+            .values(store_id=store_id, agent_id=agent.id, **values)
             .on_conflict_do_update(
                 index_elements=[Membership.store_id, Membership.agent_id],
-                set_=terms,
+                set_=values,
                 # An invite never changes the role of an active member.
                 where=~Membership.active,
             )

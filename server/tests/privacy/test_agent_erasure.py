@@ -1,8 +1,9 @@
 import asyncio
 from uuid import uuid4
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 
+from shopbell.auth.models import Agent
 from shopbell.mail.models import QueuedMail
 from shopbell.media.tasks import delete_expired_media
 from shopbell.privacy.models import DeletionRequest
@@ -178,3 +179,12 @@ async def test_two_workers_queue_one_confirmation(server, agent, conversation_id
     await asyncio.gather(*(process_deletion_requests(server.context) for _ in range(2)))
 
     assert await select_values(server, QueuedMail.email) == [agent.email]
+
+
+async def test_unverified_address_gets_no_confirmation(server, agent):
+    async with server.begin_transaction() as session:
+        await session.execute(update(Agent).values(is_email_verified=False))
+
+    await erase_agent(agent)
+
+    assert await select_values(server, QueuedMail.email) == []

@@ -206,3 +206,12 @@ async def test_auto_reply_leaves_the_conversation_unanswered(create_auto_reply, 
     [conversation] = await agent.fetch_inbox()
     assert (conversation["status"], conversation["unread_count"]) == ("open", 1)
     assert conversation["unanswered_since"] == message["created_at"]
+
+
+async def test_keyword_list_is_limited_in_its_stored_form(admin, path):
+    # The list has 499 characters, and 598 with the space that follows each stored comma.
+    keyword = ",".join(str(number) for number in range(1000, 1100))
+
+    response = await admin.post(path, json=SHIPPING_REPLY | {"keyword": keyword})
+
+    assert "length=598 exceeds max_length=500" in response.text

@@ -20,13 +20,11 @@ async def update_settings(admin, **fields):
 
 
 async def assign_conversation(caller, conversation_id, assignee):
-    form = {"assignee_id": assignee.agent_id}
-    (await caller.put(f"/conversations/{conversation_id}/assignee", json=form)).raise_for_status()
+    (await caller.update_assignee(conversation_id, assignee.agent_id)).raise_for_status()
 
 
 async def update_status(agent, conversation_id, status):
-    form = {"status": status}
-    (await agent.put(f"/conversations/{conversation_id}/status", json=form)).raise_for_status()
+    (await agent.update_status(conversation_id, status)).raise_for_status()
 
 
 async def revoke_member(admin, member):

@@ -56,6 +56,7 @@ def create_context(settings: Settings, clock: Clock) -> AppContext:
 
 
 async def get_context(connection: HTTPConnection) -> AppContext:
+    """Dependencies of every request call this directly: FastAPI resolves each nested one anew."""
     context: AppContext = connection.app.state.context
     return context
 
@@ -63,7 +64,8 @@ async def get_context(connection: HTTPConnection) -> AppContext:
 Context = Annotated[AppContext, Depends(get_context)]
 
 
-async def get_session(context: Context) -> AsyncIterator[AsyncSession]:
+async def get_session(request: Request) -> AsyncIterator[AsyncSession]:
+    context = await get_context(request)
     async with begin_transaction(context.engine) as session:
         yield session
 
@@ -72,7 +74,8 @@ async def get_session(context: Context) -> AsyncIterator[AsyncSession]:
 Session = Annotated[AsyncSession, Depends(get_session, scope="function")]
 
 
-async def get_request_time(context: Context) -> datetime:
+async def get_request_time(request: Request) -> datetime:
+    context = await get_context(request)
     return context.clock.get_time()
 
 

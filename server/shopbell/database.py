@@ -76,5 +76,6 @@ async def begin_transaction(engine: AsyncEngine) -> AsyncIterator[AsyncSession]:
         yield session
         await session.flush()
         if payloads := session.info.get("notification_payloads"):
-            await session.execute(NOTIFY_STATEMENT, {"payloads": f"[{','.join(payloads)}]"})
+            connection = await session.connection()
+            await connection.execute(NOTIFY_STATEMENT, {"payloads": f"[{','.join(payloads)}]"})
         await session.commit()

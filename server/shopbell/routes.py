@@ -12,18 +12,19 @@ from shopbell.search.router import router as search_router
 from shopbell.stores.router import router as stores_router
 from shopbell.widget.router import router as widget_router
 
+# A request is matched against the routes in order, so those that send messages come first.
 ROUTERS = [
+    widget_router,
+    messages_router,
     alerts_router,
     auth_router,
     conversations_router,
     health_router,
     media_router,
-    messages_router,
     privacy_router,
     quick_replies_router,
     realtime_router,
     rules_router,
     search_router,
     stores_router,
-    widget_router,
 ]

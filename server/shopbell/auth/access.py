@@ -6,12 +6,13 @@ from uuid import UUID
 from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from shopbell.auth.models import AgentSession
+from shopbell.auth.models import Agent, AgentSession
 from shopbell.errors import ForbiddenError, NotFoundError, UnauthorizedError
 from shopbell.stores.models import Membership, Role
 
 SELECT_SESSION_MEMBERSHIPS = (
-    select(AgentSession.agent_id, Membership)
+    select(AgentSession.agent_id, Agent.display_name, Membership)
+    .join(Agent, Agent.id == AgentSession.agent_id)
     .outerjoin(Membership, Membership.agent_id == AgentSession.agent_id)
     .where(AgentSession.id == bindparam("session_id"))
 )
@@ -20,6 +21,7 @@ SELECT_SESSION_MEMBERSHIPS = (
 @dataclass(frozen=True)
 class Principal:
     agent_id: UUID
+    display_name: str
     session_id: UUID
     memberships: dict[UUID, Membership]
     """By store id, including revoked memberships."""
@@ -29,8 +31,13 @@ async def load_principal(session: AsyncSession, *, session_id: UUID) -> Principa
     rows = (await session.execute(SELECT_SESSION_MEMBERSHIPS, {"session_id": session_id})).all()
     if not rows:
         raise UnauthorizedError("session_ended", f"session_id={session_id} has ended")
-    memberships = {membership.store_id: membership for _, membership in rows if membership}
-    return Principal(agent_id=rows[0].agent_id, session_id=session_id, memberships=memberships)
+    memberships = {membership.store_id: membership for _, _, membership in rows if membership}
+    return Principal(
+        agent_id=rows[0].agent_id,
+        display_name=rows[0].display_name,
+        session_id=session_id,
+        memberships=memberships,
+    )
 
 
 def require_membership(

@@ -6,7 +6,7 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from shopbell.auth.access import Principal, load_principal, require_admin, require_membership
 from shopbell.auth.tokens import Audience
-from shopbell.context import Context, Session
+from shopbell.context import Session, get_context
 from shopbell.stores.models import Membership
 
 agent_bearer = HTTPBearer(scheme_name="AgentToken", auto_error=False)
@@ -14,10 +14,10 @@ agent_bearer = HTTPBearer(scheme_name="AgentToken", auto_error=False)
 
 async def authenticate_agent(
     request: Request,
-    context: Context,
     session: Session,
     bearer: Annotated[HTTPAuthorizationCredentials | None, Depends(agent_bearer)],
 ) -> Principal:
+    context = await get_context(request)
     claims = context.tokens.decode_token(Audience.AGENT, bearer.credentials if bearer else None)
     principal = await load_principal(session, session_id=claims.subject_id)
     if request.method != "GET":

@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from datetime import UTC, datetime
 from enum import StrEnum
+from functools import lru_cache
 from uuid import UUID
 
 import jwt
@@ -11,6 +12,7 @@ from shopbell.clock import Clock
 from shopbell.errors import UnauthorizedError
 
 ALGORITHM = "HS256"
+VERIFIED_TOKEN_CACHE_SIZE = 4096
 
 
 class Audience(StrEnum):
@@ -30,6 +32,8 @@ class TokenCodec:
     def __init__(self, *, secret_key: str, clock: Clock) -> None:
         self._key = jwt.Key.load(secret_key, ALGORITHM)
         self._clock = clock
+        # A client sends the same token with every request, and its signature cannot change.
+        self._get_verified_claims = lru_cache(VERIFIED_TOKEN_CACHE_SIZE)(self._verify_signature)
 
     def encode_token(self, audience: Audience, *, subject_id: UUID, expires_at: datetime) -> str:
         claims = {"aud": audience, "sub": str(subject_id), "exp": expires_at}
@@ -40,13 +44,19 @@ class TokenCodec:
             raise UnauthorizedError(
                 "token_missing", f"a token with audience={audience} is required"
             )
+        claims = self._get_verified_claims(audience, token)
+        if claims.expires_at <= self._clock.get_time():
+            raise UnauthorizedError("token_expired", f"the token expired at {claims.expires_at}")
+        return claims
+
+    def _verify_signature(self, audience: Audience, token: str) -> TokenClaims:
         try:
             claims = jwt.decode(
                 token,
                 self._key,
                 algorithms=[ALGORITHM],
                 audience=audience,
-                # Expiry is compared with the injected clock below.
+                # `decode_token` compares the expiry with the injected clock.
                 options={"require": ["exp", "sub"], "verify_exp": False},
             )
         except jwt.InvalidTokenError as error:
@@ -54,6 +64,4 @@ class TokenCodec:
                 "token_invalid", f"the token is not valid for audience={audience}"
             ) from error
         expires_at = datetime.fromtimestamp(claims["exp"], UTC)
-        if expires_at <= self._clock.get_time():
-            raise UnauthorizedError("token_expired", f"the token expired at {expires_at}")
         return TokenClaims(subject_id=UUID(claims["sub"]), expires_at=expires_at)

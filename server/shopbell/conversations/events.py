@@ -16,9 +16,13 @@ SELECT_CONVERSATIONS = select(Conversation).where(Conversation.id.in_(bindparam(
 def record_conversation_change(session: AsyncSession, conversation: Conversation) -> int:
     """Take the next revision of a locked conversation, publish the change and return it."""
     conversation.revision += 1
+    publish_conversation_change(session, conversation)
+    return conversation.revision
+
+
+def publish_conversation_change(session: AsyncSession, conversation: Conversation) -> None:
     topic = get_store_topic(conversation.store_id)
     publish_entity(session, topic, "conversation.updated", conversation.id)
-    return conversation.revision
 
 
 async def load_conversation_events(

@@ -6,7 +6,6 @@ from uuid import UUID
 from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from shopbell.conversations.models import Conversation
 from shopbell.media.signing import MediaUrlSigner
 from shopbell.messages.models import Message
 from shopbell.messages.schemas import MessageEvent, MessageEventType, MessageFields, MessageRead
@@ -23,10 +22,18 @@ def serialize_message(message: Message, signer: MediaUrlSigner) -> MessageRead:
     )
 
 
-def publish_message_to_staff(
-    session: AsyncSession, conversation: Conversation, message: Message, type: MessageEventType
+def publish_new_message_to_staff(session: AsyncSession, message: Message) -> None:
+    event = None
+    # Attachments need signed URLs, which only the loader can build.
+    if not message.attachments:
+        event = MessageEvent(type="message.created", message=MessageRead.model_validate(message))
+    publish_entity(session, get_store_topic(message.store_id), "message.created", message.id, event)
+
+
+def publish_message_change_to_staff(
+    session: AsyncSession, message: Message, type: MessageEventType
 ) -> None:
-    publish_entity(session, get_store_topic(conversation.store_id), type, message.id)
+    publish_entity(session, get_store_topic(message.store_id), type, message.id)
 
 
 async def load_message_events(

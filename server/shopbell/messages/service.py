@@ -65,7 +65,13 @@ async def send_agent_message(
         ):
             conversation.assignee_id = principal.agent_id
         apply_agent_reply(conversation, now)
-    append_message(session, conversation=conversation, message=message, now=now)
+    append_message(
+        session,
+        conversation=conversation,
+        message=message,
+        now=now,
+        sender_name=principal.display_name,
+    )
     return message
 
 

@@ -5,23 +5,30 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from shopbell.conversations.events import record_conversation_change
+from shopbell.conversations.events import publish_conversation_change, record_conversation_change
 from shopbell.conversations.models import Conversation
 from shopbell.conversations.schemas import MessagePreview
-from shopbell.messages.events import publish_message_to_staff
+from shopbell.messages.events import publish_message_change_to_staff, publish_new_message_to_staff
 from shopbell.messages.models import Message, SenderType
 from shopbell.messages.schemas import Activity, MessageEventType
-from shopbell.widget.events import publish_message_to_visitor
+from shopbell.widget.events import publish_message_change_to_visitor, publish_new_message_to_visitor
 
 MAX_PREVIEW_LENGTH = 140
 
 
 def append_message(
-    session: AsyncSession, *, conversation: Conversation, message: Message, now: datetime
+    session: AsyncSession,
+    *,
+    conversation: Conversation,
+    message: Message,
+    now: datetime,
+    sender_name: str | None = None,
 ) -> None:
+    conversation.revision += 1
     conversation.last_sequence += 1
     message.store_id = conversation.store_id
     message.conversation_id = conversation.id
+    message.revision = conversation.revision
     message.sequence = conversation.last_sequence
     # An unset relationship would be lazy-loaded if the message is serialized after a flush.
     message.reactions = []
@@ -39,12 +46,10 @@ def append_message(
         conversation.last_message = build_preview(message)
         conversation.last_message_at = message.created_at
 
-    # Events are loaded and sent in this order, so the recipient's precedes the sender's echo.
-    publishers = [publish_message_to_visitor, publish_message_to_staff]
-    for publish in publishers[::-1] if message.sender_type == SenderType.CUSTOMER else publishers:
-        publish(session, conversation, message, "message.created")
-    message.revision = record_conversation_change(session, conversation)
     session.add(message)
+    publish_new_message_to_visitor(session, conversation, message, sender_name)
+    publish_new_message_to_staff(session, message)
+    publish_conversation_change(session, conversation)
 
 
 def append_activity(
@@ -74,8 +79,8 @@ def record_message_change(
     if conversation.last_message and conversation.last_message["id"] == str(message.id):
         conversation.last_message = build_preview(message)
     if is_visible_to_customer:
-        publish_message_to_visitor(session, conversation, message, "message.updated")
-    publish_message_to_staff(session, conversation, message, event_type)
+        publish_message_change_to_visitor(session, conversation, message)
+    publish_message_change_to_staff(session, message, event_type)
     message.revision = record_conversation_change(session, conversation)
 
 

@@ -1,11 +1,11 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from shopbell.auth.tokens import Audience
-from shopbell.context import Context, Session
+from shopbell.context import Session, get_context
 from shopbell.customers.models import Visitor
 from shopbell.widget.service import get_visitor
 
@@ -13,9 +13,10 @@ visitor_bearer = HTTPBearer(scheme_name="VisitorToken", auto_error=False)
 
 
 async def decode_visitor_id(
-    context: Context,
+    request: Request,
     bearer: Annotated[HTTPAuthorizationCredentials | None, Depends(visitor_bearer)],
 ) -> UUID:
+    context = await get_context(request)
     claims = context.tokens.decode_token(Audience.VISITOR, bearer.credentials if bearer else None)
     return claims.subject_id
 

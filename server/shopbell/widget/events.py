@@ -21,11 +21,22 @@ from shopbell.widget.visibility import SELECT_VISIBLE_MESSAGES, serialize_widget
 SELECT_MESSAGES = SELECT_VISIBLE_MESSAGES.where(Message.id.in_(bindparam("ids")))
 
 
-def publish_message_to_visitor(
-    session: AsyncSession,
-    conversation: Conversation,
-    message: Message,
-    type: WidgetMessageEventType,
+def publish_new_message_to_visitor(
+    session: AsyncSession, conversation: Conversation, message: Message, sender_name: str | None
+) -> None:
+    if message.is_staff_only:
+        return
+    event = None
+    # Attachments need signed URLs, which only the loader can build.
+    if not message.attachments:
+        widget_message = serialize_widget_message(message, sender_name, attachments=[])
+        event = WidgetMessageEvent(type="message.created", message=widget_message)
+    topic = get_visitor_topic(conversation.customer.external_ref)
+    publish_entity(session, topic, "widget.message.created", message.id, event)
+
+
+def publish_message_change_to_visitor(
+    session: AsyncSession, conversation: Conversation, message: Message
 ) -> None:
     if message.is_staff_only:
         return
@@ -33,7 +44,7 @@ def publish_message_to_visitor(
     if message.deleted:
         publish_event(session, topic, WidgetMessageDeletedEvent(message_id=message.id))
     else:
-        publish_entity(session, topic, f"widget.{type}", message.id)
+        publish_entity(session, topic, "widget.message.updated", message.id)
 
 
 async def load_widget_message_events(
@@ -45,7 +56,10 @@ async def load_widget_message_events(
     rows = await session.execute(SELECT_MESSAGES, {"ids": list(message_ids)})
     return {
         message.id: WidgetMessageEvent(
-            type=type, message=serialize_widget_message(message, sender_name, signer)
+            type=type,
+            message=serialize_widget_message(
+                message, sender_name, signer.sign_attachments(message.attachments)
+            ),
         )
         for message, sender_name in rows.unique()
     }

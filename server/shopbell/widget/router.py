@@ -41,7 +41,9 @@ async def send_visitor_message(
         key=visitor_id,
     )
     message = await receive_customer_message(session, visitor_id=visitor_id, form=form, now=now)
-    return serialize_widget_message(message, None, context.signer)
+    return serialize_widget_message(
+        message, None, context.signer.sign_attachments(message.attachments)
+    )
 
 
 @router.get("/messages")

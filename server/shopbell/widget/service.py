@@ -78,7 +78,9 @@ async def list_visitor_messages(
     rows = result.unique().all()
     return WidgetMessagePage(
         items=[
-            serialize_widget_message(message, sender_name, signer)
+            serialize_widget_message(
+                message, sender_name, signer.sign_attachments(message.attachments)
+            )
             for message, sender_name in reversed(rows[:PAGE_SIZE])
         ],
         has_more=len(rows) > PAGE_SIZE,

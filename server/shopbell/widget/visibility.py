@@ -5,7 +5,7 @@ from collections import Counter
 from sqlalchemy import select
 
 from shopbell.auth.models import Agent
-from shopbell.media.signing import MediaUrlSigner
+from shopbell.media.schemas import Attachment
 from shopbell.messages.models import Message, SenderType
 from shopbell.widget.schemas import WidgetMessage, WidgetReaction
 
@@ -17,7 +17,7 @@ SELECT_VISIBLE_MESSAGES = (
 
 
 def serialize_widget_message(
-    message: Message, sender_name: str | None, signer: MediaUrlSigner
+    message: Message, sender_name: str | None, attachments: list[Attachment]
 ) -> WidgetMessage:
     reaction_counts = Counter(reaction.emoji for reaction in message.reactions)
     return WidgetMessage(
@@ -26,7 +26,7 @@ def serialize_widget_message(
         sender_type=message.sender_type,
         sender_name=sender_name,
         body=message.body,
-        attachments=signer.sign_attachments(message.attachments),
+        attachments=attachments,
         reactions=[
             WidgetReaction(emoji=emoji, count=count) for emoji, count in reaction_counts.items()
         ],

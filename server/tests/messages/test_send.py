@@ -152,3 +152,15 @@ async def test_note_changes_no_status_assignee_or_timer(agent, conversation_id, 
     conversation = await agent.fetch_conversation(conversation_id)
     for name in ["status", "assignee_id", "unanswered_since", "unread_count"]:
         assert conversation[name] == expected[name]
+
+
+async def test_reply_too_large_for_a_notification_reaches_both_sockets(
+    agent, colleague, visitor, conversation_id
+):
+    sockets = [await colleague.subscribe(), await visitor.subscribe()]
+    body = "🪴" * 4000
+
+    await agent.send_message(conversation_id, body)
+
+    events = [await socket.receive_event("message.created") for socket in sockets]
+    assert [event["message"]["body"] for event in events] == [body, body]

@@ -46,6 +46,8 @@ async function writeScreenshot(page: Page, fileStem: string): Promise<void> {
 async function findSeriousViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
+    // A frame stands in for the phone's WebView, and axe's request to it can time out.
+    .options({ iframes: false })
     // A phone scrolls by touch, so its lists need no keyboard focus.
     .disableRules('scrollable-region-focusable')
     .analyze();

@@ -66,6 +66,8 @@ def run_server(
         server_header=False,
         # The access log would record signed media URLs.
         access_log=False,
+        # A client or proxy that reuses a connection just as the server closes it gets an error.
+        timeout_keep_alive=75,
         timeout_graceful_shutdown=20,
         ws_max_size=MAX_SOCKET_FRAME_BYTES,
         # Compression doubles the memory of an idle socket.

@@ -31,24 +31,25 @@ def publish_new_message_to_staff(session: AsyncSession, message: Message) -> Non
 
 
 def publish_message_change_to_staff(
-    session: AsyncSession, message: Message, type: MessageEventType
+    session: AsyncSession, message: Message, event_type: MessageEventType
 ) -> None:
-    publish_entity(session, get_store_topic(message.store_id), type, message.id)
+    publish_entity(session, get_store_topic(message.store_id), event_type, message.id)
 
 
 async def load_message_events(
-    type: MessageEventType,
+    event_type: MessageEventType,
     session: AsyncSession,
     message_ids: Collection[UUID],
     signer: MediaUrlSigner,
 ) -> dict[UUID, MessageEvent]:
     messages = await session.scalars(SELECT_MESSAGES, {"ids": list(message_ids)})
     return {
-        message.id: MessageEvent(type=type, message=serialize_message(message, signer))
+        message.id: MessageEvent(type=event_type, message=serialize_message(message, signer))
         for message in messages.unique()
     }
 
 
 EVENT_LOADERS: dict[str, EventLoader] = {
-    type: partial(load_message_events, type) for type in get_args(MessageEventType)
+    event_type: partial(load_message_events, event_type)
+    for event_type in get_args(MessageEventType)
 }

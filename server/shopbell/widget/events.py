@@ -48,7 +48,7 @@ def publish_message_change_to_visitor(
 
 
 async def load_widget_message_events(
-    type: WidgetMessageEventType,
+    event_type: WidgetMessageEventType,
     session: AsyncSession,
     message_ids: Collection[UUID],
     signer: MediaUrlSigner,
@@ -56,7 +56,7 @@ async def load_widget_message_events(
     rows = await session.execute(SELECT_MESSAGES, {"ids": list(message_ids)})
     return {
         message.id: WidgetMessageEvent(
-            type=type,
+            type=event_type,
             message=serialize_widget_message(
                 message, sender_name, signer.sign_attachments(message.attachments)
             ),
@@ -66,6 +66,6 @@ async def load_widget_message_events(
 
 
 EVENT_LOADERS: dict[str, EventLoader] = {
-    f"widget.{type}": partial(load_widget_message_events, type)
-    for type in get_args(WidgetMessageEventType)
+    f"widget.{event_type}": partial(load_widget_message_events, event_type)
+    for event_type in get_args(WidgetMessageEventType)
 }

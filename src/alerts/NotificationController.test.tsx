@@ -21,6 +21,11 @@ async function renderWithPermission(permission) {
   return { server, services };
 }
 
+async function pressNotification(services, { id: conversationId, store_id: storeId }) {
+  act(() => services.notificationCenter.presses.emit({ storeId, conversationId }));
+  await waitForTransition();
+}
+
 it('registers the device when a store opens', async () => {
   const { services } = await renderApp();
 
@@ -63,13 +68,28 @@ it("stays in the store of an unsaved form when another store's notification is p
     buildMembership({ store_id: OTHER_STORE_ID }),
   ];
   const { server, services } = await renderApp(new FakeServer(buildProfile({ memberships })));
-  const { id: conversationId } = server.createConversation({ store_id: OTHER_STORE_ID });
+  const conversation = server.createConversation({ store_id: OTHER_STORE_ID });
   await openSetting('Alert when unanswered');
   fillField('Minutes', '25');
 
-  act(() => services.notificationCenter.presses.emit({ storeId: OTHER_STORE_ID, conversationId }));
-  await waitForTransition();
+  await pressNotification(services, conversation);
 
   expect(screen.getByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
   expect(server.http.listRequests(`GET /stores/${OTHER_STORE_ID}/settings`)).toEqual([]);
+});
+
+it("closes a chat's deletion sheet when another chat's notification is pressed", async () => {
+  const server = new FakeServer(
+    buildProfile({ memberships: [buildMembership({ role: 'admin' })] })
+  );
+  const openConversation = server.createConversation();
+  const notifiedConversation = server.createConversation();
+  const { services } = await renderApp(server);
+  await pressNotification(services, openConversation);
+  await pressControl('button', /customer details$/);
+  await pressControl('button', 'Delete customer data');
+
+  await pressNotification(services, notifiedConversation);
+
+  expect(screen.queryByRole('button', { name: 'Delete permanently' })).toBeNull();
 });

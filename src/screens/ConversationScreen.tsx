@@ -20,13 +20,13 @@ export function ConversationScreen({ navigation, route }: ScreenProps<'Conversat
   const threadRequest = useOpenThread(conversationId);
 
   if (conversation) {
+    // A notification can change `conversationId`. The key closes the sheets of the previous chat.
     return (
-      <Screen>
+      <Screen key={conversationId}>
         <ConversationHeader conversation={conversation} />
         <ChatView
           conversation={conversation}
           initialSequence={sequence}
-          key={conversationId}
           threadRequest={threadRequest}
         />
       </Screen>

@@ -1,6 +1,6 @@
-import { expect, getButton, getInboxRow, test } from './support';
+import { expect, getButton, getField, getInboxRow, getTab, test } from './support';
 import { getNotifications, showNotificationBanners } from './support/notifications';
-import { getRow, getTab, openSetting } from './support/settings';
+import { getRow, openSetting } from './support/settings';
 
 const CLOSE_DELAY_MS = 20_000;
 const UNANSWERED_DURATION_MS = 70_000;
@@ -15,7 +15,7 @@ test(
     const { page } = await openDevice(assignee.account);
     await showNotificationBanners(page);
     await openSetting(adminPage, 'Critical keywords');
-    await adminPage.getByRole('textbox', { name: 'Add keywords' }).fill('refund');
+    await getField(adminPage, 'Add keywords').fill('refund');
     await getButton(adminPage, 'Add').click();
     await expect(getButton(adminPage, 'Remove refund')).toBeVisible();
 
@@ -36,7 +36,7 @@ test(
   async ({ store, adminDevice: { page } }) => {
     test.setTimeout(UNANSWERED_DURATION_MS * 2);
     await openSetting(page, 'Alert when unanswered');
-    await page.getByRole('textbox', { name: 'Minutes' }).fill('1');
+    await getField(page, 'Minutes').fill('1');
     await getButton(page, 'Save').click();
     await expect(getButton(page, 'Alert when unanswered, 1 min')).toBeVisible();
     await getTab(page, 'Notifications').click();
@@ -61,10 +61,10 @@ test(
     const formatHourFromNow = offset => String((new Date().getUTCHours() + offset) % 24);
     await openSetting(page, 'Auto-replies');
     await getButton(page, 'New auto-reply').click();
-    await page.getByRole('textbox', { name: 'Reply' }).fill(autoReplyText);
+    await getField(page, 'Reply').fill(autoReplyText);
     await page.getByRole('radio', { name: 'Outside opening hours' }).click();
-    await page.getByRole('textbox', { name: 'Opens' }).fill(formatHourFromNow(6));
-    await page.getByRole('textbox', { name: 'Closes' }).fill(formatHourFromNow(15));
+    await getField(page, 'Opens').fill(formatHourFromNow(6));
+    await getField(page, 'Closes').fill(formatHourFromNow(15));
     await getButton(page, 'Save').click();
     await expect(getRow(page, 'Outside opening hours, On')).toBeVisible();
 

@@ -1,6 +1,7 @@
 import {
   expect,
   getButton,
+  getField,
   openChat,
   openMessageActions,
   test,
@@ -18,7 +19,7 @@ test('the full picker adds and removes a reaction with a skin tone', async ({
     await getButton(page, 'More emoji').click();
     await getButton(page, 'Change skin tone').click();
     await page.getByRole('radio', { name: 'Medium skin tone' }).click();
-    await page.getByRole('textbox', { name: 'Search emoji' }).fill('victory');
+    await getField(page, 'Search emoji').fill('victory');
     await getButton(page, 'victory hand, Medium skin tone').click();
     await waitForSheetToClose(page);
   }

@@ -4,6 +4,7 @@ import {
   getButton,
   getComposer,
   getInboxRow,
+  getTab,
   openChat,
   scrollList,
   swipeLeft,
@@ -38,7 +39,7 @@ test(
 test('Take moves a chat to Mine', { tag: '@acceptance' }, async ({ store, openDevice }) => {
   await store.startChat();
   const { page } = await openDevice((await store.addAgent()).account);
-  await page.getByRole('tab', { name: 'Mine' }).click();
+  await getTab(page, 'Mine').click();
   await getButton(page, 'Show all chats').click();
   await openChat(page, 'Maya Okafor');
 
@@ -47,7 +48,7 @@ test('Take moves a chat to Mine', { tag: '@acceptance' }, async ({ store, openDe
 
   await waitForSheetToClose(page);
   await getButton(page, 'Back').click();
-  await page.getByRole('tab', { name: 'Mine' }).click();
+  await getTab(page, 'Mine').click();
   await expect(getInboxRow(page, 'Maya Okafor')).toHaveAccessibleName(/Assigned to Jo Park/);
 });
 
@@ -118,7 +119,7 @@ test('Longest waiting puts the oldest unanswered chat first', async ({
 test('Mark all as read clears the tab badge', async ({ store, adminDevice: { page } }) => {
   await store.startChat('One', 'Hana Sato');
   await store.startChat('Two', 'Luca Bianchi');
-  await expect(page.getByRole('tab', { name: 'Inbox, 2 unread' })).toBeVisible();
+  await expect(getTab(page, 'Inbox, 2 unread')).toBeVisible();
 
   await getButton(page, 'Filter').click();
   await getButton(page, 'Mark all as read').click();

@@ -1,4 +1,4 @@
-import { expect, getButton, holdRequests, openChat, sendReply, test } from './support';
+import { expect, getButton, getTab, holdRequests, openChat, sendReply, test } from './support';
 import {
   FAKE_CAMERA_OPTIONS,
   listCustomerAttachments,
@@ -204,7 +204,7 @@ test('a photo and a video from the camera reach the customer', async ({
   await getButton(page, 'Take photo').click();
   await getButton(page, 'Use photo').click();
   await openAttachSource(page, 'Camera');
-  await page.getByRole('tab', { name: 'Video' }).click();
+  await getTab(page, 'Video').click();
   await page.waitForFunction(() => document.querySelector('video').srcObject?.getAudioTracks()[0]);
   await getButton(page, 'Start recording').click();
   await expect(page.getByRole('timer')).not.toHaveText('0:00');

@@ -5,6 +5,7 @@ import {
   getBubble,
   getButton,
   getInboxRow,
+  getTab,
   openChat,
   test,
   TestStore,
@@ -14,7 +15,7 @@ import {
   pressNotification,
   showNotificationBanners,
 } from './support/notifications';
-import { getTab, waitForSubscription } from './support/settings';
+import { waitForSubscription } from './support/settings';
 
 /** Opens Fern & Field for its admin, who is also a member of the returned Copper Kettle. */
 async function signInWithSecondStore(settings, store, device) {

@@ -2,17 +2,14 @@ import {
   expect,
   getButton,
   getComposer,
+  getField,
+  getTab,
   openChat,
   openMessageActions,
   swipeLeft,
   test,
 } from './support';
-import {
-  createQuickReplies,
-  getEditorField,
-  getQuickReply,
-  listQuickReplies,
-} from './support/quickReplies';
+import { createQuickReplies, getQuickReply, listQuickReplies } from './support/quickReplies';
 
 test(
   'the starred reply is listed first, and fills the composer without sending',
@@ -82,17 +79,17 @@ test('a reply written with placeholder chips is suggested for "/" and filled in'
   adminDevice: { page },
 }) => {
   await store.startChat();
-  await page.getByRole('tab', { name: 'Quick replies' }).click();
+  await getTab(page, 'Quick replies').click();
   await getButton(page, 'New quick reply').first().click();
-  await getEditorField(page, 'Title').fill('Greeting');
-  await getEditorField(page, 'Reply').pressSequentially('Hi , {{agent.name}} here.');
-  await getEditorField(page, 'Reply').press('Home');
+  await getField(page, 'Title').fill('Greeting');
+  await getField(page, 'Reply').pressSequentially('Hi , {{agent.name}} here.');
+  await getField(page, 'Reply').press('Home');
   for (let offset = 0; offset < 'Hi '.length; offset += 1) {
-    await getEditorField(page, 'Reply').press('ArrowRight');
+    await getField(page, 'Reply').press('ArrowRight');
   }
   await getButton(page, "Insert Customer's first name").click();
   await getButton(page, 'Save').click();
-  await page.getByRole('tab', { name: /^Inbox/ }).click();
+  await getTab(page, 'Inbox').click();
   await openChat(page, 'Maya Okafor');
 
   await getComposer(page).pressSequentially('/gre');
@@ -108,7 +105,7 @@ test('an own message is saved as a quick reply', async ({ store, adminDevice: { 
 
   await openMessageActions(page, 'It ships today.');
   await getButton(page, 'Save as quick reply').click();
-  await getEditorField(page, 'Title').fill('Shipping');
+  await getField(page, 'Title').fill('Shipping');
   await getButton(page, 'Save').click();
 
   await expect(getComposer(page)).toBeVisible();
@@ -123,7 +120,7 @@ test('Undo restores a reply that was deleted by a swipe', async ({
 }) => {
   const reply = { title: 'Shipping', body: 'It ships today.', favorite: true };
   await createQuickReplies(store.admin, [reply]);
-  await page.getByRole('tab', { name: 'Quick replies' }).click();
+  await getTab(page, 'Quick replies').click();
   await swipeLeft(getQuickReply(page, 'Shipping'));
   await getButton(page, 'Delete').click();
   await expect(page.getByText('Create your first quick reply')).toBeVisible();

@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { expect, getBubble, getButton, getInboxRow, scrollList, test } from './support';
+import { expect, getBubble, getButton, getField, getInboxRow, scrollList, test } from './support';
 
 async function searchChats(page: Page, query: string): Promise<void> {
   await page.getByRole('button', { name: /^Search/ }).click();
-  await page.getByRole('textbox', { name: 'Search chats' }).fill(query);
+  await getField(page, 'Search chats').fill(query);
 }
 
 async function scrollToBubble(page: Page, text: string, distance: number): Promise<void> {

@@ -3,6 +3,7 @@ import {
   expect,
   getButton,
   getInboxRow,
+  getTab,
   openChat,
   sendReply,
   test,
@@ -71,7 +72,7 @@ test("the next agent on the phone does not send the previous one's unsent messag
   await adminDevice.goOffline();
   await sendReply(page, 'Never sent');
   await getButton(page, 'Back').click();
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await getTab(page, 'Settings').click();
   await getButton(page, 'Sign out').click();
   await getButton(page, 'Delete and sign out').click();
   await expect(getButton(page, 'Continue with work account')).toBeVisible();

@@ -3,12 +3,13 @@ import {
   expect,
   getButton,
   getComposer,
+  getField,
+  getTab,
   listMail,
   openChat,
   test,
-  waitForSheetToClose,
 } from './support';
-import { getRow, getTab, openSetting } from './support/settings';
+import { getRow, openSetting } from './support/settings';
 
 test("an admin's pasted keywords appear live and read-only for an agent", async ({
   store,
@@ -19,7 +20,7 @@ test("an admin's pasted keywords appear live and read-only for an agent", async 
   await openSetting(agentPage, 'Critical keywords');
   await openSetting(page, 'Critical keywords');
 
-  await page.getByRole('textbox', { name: 'Add keywords' }).fill('refund, money  back;\nREFUND,');
+  await getField(page, 'Add keywords').fill('refund, money  back;\nREFUND,');
   await getButton(page, 'Add').click();
 
   await expect(agentPage.getByText('2 of 200 keywords')).toBeVisible();
@@ -36,7 +37,7 @@ test('an invited colleague gets a mail and joins with the chosen role', async ({
   const account = buildAccount('Noor Aziz');
   await openSetting(page, 'Team');
   await getButton(page, 'Invite a colleague').click();
-  await page.getByRole('textbox', { name: 'Work email' }).fill(`Noor Aziz <${account.email}>`);
+  await getField(page, 'Work email').fill(`Noor Aziz <${account.email}>`);
   await page.getByRole('radio', { name: /^Admin/ }).click();
 
   await getButton(page, 'Send invite').click();
@@ -49,7 +50,7 @@ test('an invited colleague gets a mail and joins with the chosen role', async ({
   await expect(getRow(page, 'Cancel invite')).toBeHidden();
 });
 
-test('a promoted member gains the Team screen, and a removed one loses the store', async ({
+test('a promoted member gains the Team screen', async ({
   store,
   adminDevice: { page },
   openDevice,
@@ -60,8 +61,14 @@ test('a promoted member gains the Team screen, and a removed one loses the store
 
   await getRow(page, 'Jo Park').click();
   await page.getByRole('radio', { name: /^Admin/ }).click();
+
   await expect(getRow(agentPage, 'Team')).toBeVisible();
-  await waitForSheetToClose(page);
+});
+
+test('a removed member loses the store', async ({ store, adminDevice: { page }, openDevice }) => {
+  const { page: agentPage } = await openDevice((await store.addAgent('Jo Park')).account);
+  await openSetting(page, 'Team');
+
   await getRow(page, 'Jo Park').click();
   await getButton(page, 'Remove from team').click();
   await getButton(page, 'Remove').click();

@@ -2,13 +2,15 @@ import {
   captureScreen,
   captureScreenVariants,
   getButton,
+  getField,
+  getTab,
   openChat,
   openMessageActions,
   test,
 } from '../support';
 
 test('emoji picker', async ({ store, adminDevice: { page } }) => {
-  const field = page.getByRole('textbox', { name: 'Search emoji' });
+  const field = getField(page, 'Search emoji');
   await store.startChat('It arrived today, thank you!');
   await openChat(page, 'Maya Okafor');
   await openMessageActions(page, 'It arrived today');
@@ -16,7 +18,7 @@ test('emoji picker', async ({ store, adminDevice: { page } }) => {
   await field.waitFor();
   await captureScreenVariants(page, 'emoji-picker');
 
-  await page.getByRole('tab', { name: 'Food and drink' }).click();
+  await getTab(page, 'Food and drink').click();
   await captureScreen(page, 'emoji-picker-category');
 
   await field.fill('hand');

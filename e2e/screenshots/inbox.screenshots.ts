@@ -6,6 +6,7 @@ import {
   getButton,
   getComposer,
   getInboxRow,
+  getTab,
   holdRequests,
   openChat,
   scrollList,
@@ -31,7 +32,7 @@ test('inbox without rows', async ({ store, device }) => {
   await page.unroute(INBOX_URL);
   await expect(page.getByText('No conversations yet')).toBeVisible();
   await captureScreen(page, 'inbox-empty');
-  await page.getByRole('tab', { name: 'Mine' }).click();
+  await getTab(page, 'Mine').click();
   await captureScreen(page, 'inbox-empty-mine');
   await getButton(page, 'Filter').click();
   await page.getByRole('checkbox', { name: 'Critical' }).check();

@@ -5,6 +5,7 @@ import {
   expect,
   getButton,
   getComposer,
+  getTab,
   holdRequests,
   openChat,
   test,
@@ -192,7 +193,7 @@ test('camera', async ({ store, adminDevice: { page } }) => {
   await getButton(page, 'Take photo').click();
   await captureScreenVariants(page, 'media-camera-review');
   await getButton(page, 'Retake').click();
-  await page.getByRole('tab', { name: 'Video' }).click();
+  await getTab(page, 'Video').click();
   await captureScreen(page, 'media-camera-microphone-denied');
   await getButton(page, 'Start recording').click();
   await expect(page.getByRole('timer')).not.toHaveText('0:00');

@@ -3,6 +3,7 @@ import {
   captureScreenVariants,
   expect,
   getButton,
+  getTab,
   holdRequests,
   test,
 } from '../support';
@@ -11,7 +12,7 @@ import {
   setNotificationPermission,
   showNotificationBanners,
 } from '../support/notifications';
-import { getRow, getTab, waitForSubscription } from '../support/settings';
+import { getRow, waitForSubscription } from '../support/settings';
 import { LONG_NAME } from './scenes';
 
 const ALERTS_URL = /\/alerts(\?|$)/;

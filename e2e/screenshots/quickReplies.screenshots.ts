@@ -5,11 +5,13 @@ import {
   expect,
   getButton,
   getComposer,
+  getField,
+  getTab,
   openChat,
   swipeLeft,
   test,
 } from '../support';
-import { createQuickReplies, getEditorField, getQuickReply } from '../support/quickReplies';
+import { createQuickReplies, getQuickReply } from '../support/quickReplies';
 
 const LIST_URL = '**/quick-replies';
 const REPLIES = [
@@ -38,7 +40,7 @@ const UNUSUAL_REPLIES = [
 
 test('quick replies tab', async ({ store, adminDevice }) => {
   const { page } = adminDevice;
-  await page.getByRole('tab', { name: 'Quick replies' }).click();
+  await getTab(page, 'Quick replies').click();
   await expect(page.getByText('Create your first quick reply')).toBeVisible();
   await captureScreen(page, 'quick-replies-empty');
 
@@ -53,14 +55,14 @@ test('quick replies tab', async ({ store, adminDevice }) => {
   await captureScreen(page, 'quick-replies-deleted');
   await expect(getButton(page, 'Undo')).toBeHidden();
 
-  await page.getByRole('textbox', { name: 'Search replies' }).fill('voucher');
+  await getField(page, 'Search replies').fill('voucher');
   await captureScreen(page, 'quick-replies-no-match');
 });
 
 test('quick replies with unusual content, offline', async ({ store, adminDevice }) => {
   const { page } = adminDevice;
   await createQuickReplies(store.admin, UNUSUAL_REPLIES);
-  await page.getByRole('tab', { name: 'Quick replies' }).click();
+  await getTab(page, 'Quick replies').click();
   await expect(getQuickReply(page, 'شكرًا لتواصلك')).toBeVisible();
   await captureScreenVariants(page, 'quick-replies-unusual-content');
 
@@ -76,7 +78,7 @@ test('quick replies loading and error', async ({ store, device }) => {
   });
   await page.route(LIST_URL, route => failure.then(() => route.fulfill({ status: 500 })));
   await device.signIn(store.admin.account);
-  await page.getByRole('tab', { name: 'Quick replies' }).click();
+  await getTab(page, 'Quick replies').click();
   await captureScreen(page, 'quick-replies-loading');
 
   failRequests();
@@ -90,11 +92,11 @@ test('quick replies loading and error', async ({ store, device }) => {
 test('quick reply editor', async ({ store, adminDevice }) => {
   const { page } = adminDevice;
   await createQuickReplies(store.admin, REPLIES);
-  await page.getByRole('tab', { name: 'Quick replies' }).click();
+  await getTab(page, 'Quick replies').click();
   await getButton(page, 'New quick reply').first().click();
   await captureScreen(page, 'quick-reply-editor-new');
 
-  await getEditorField(page, 'Title').fill('What to say when a planter arrives broken in two');
+  await getField(page, 'Title').fill('What to say when a planter arrives broken in two');
   await getButton(page, 'Save').click();
   await captureScreen(page, 'quick-reply-editor-invalid');
 
@@ -106,7 +108,7 @@ test('quick reply editor', async ({ store, adminDevice }) => {
   await captureScreenVariants(page, 'quick-reply-editor');
 
   await adminDevice.goOffline();
-  await getEditorField(page, 'Reply').fill('Sorry about that, {{customer.name}}!');
+  await getField(page, 'Reply').fill('Sorry about that, {{customer.name}}!');
   await getButton(page, 'Save').click();
   await captureScreen(page, 'quick-reply-editor-save-failed');
 });
@@ -121,7 +123,7 @@ test('quick replies in the composer', async ({ store, adminDevice: { page } }) =
   await expect(getQuickReply(page, 'Greeting')).toBeVisible();
   await captureScreenVariants(page, 'quick-reply-sheet');
 
-  await page.getByRole('textbox', { name: 'Search replies' }).fill('voucher');
+  await getField(page, 'Search replies').fill('voucher');
   await captureScreen(page, 'quick-reply-sheet-no-match');
   await dismissSheet(page);
 

@@ -1,10 +1,17 @@
-import { captureScreen, captureScreenVariants, expect, getButton, test } from '../support';
+import {
+  captureScreen,
+  captureScreenVariants,
+  expect,
+  getButton,
+  getField,
+  test,
+} from '../support';
 
 const SEARCH_URL = '**/search?*';
 
 test('search', async ({ store, adminDevice }) => {
   const { page } = adminDevice;
-  const field = page.getByRole('textbox', { name: 'Search chats' });
+  const field = getField(page, 'Search chats');
   const customer = await store.addCustomer('Olivia Oakes');
   await customer.sendMessage('Thanks for the quick answer!', {
     visitor_email: 'olivia@example.com',
@@ -50,7 +57,7 @@ test('search with unusual content', async ({ store, adminDevice: { page } }) => 
   await store.startChat('📦 4821 🙏🏽', '🌸🌸');
   await store.startChat('Any news on 48210?', '');
   await page.getByRole('button', { name: /^Search/ }).click();
-  await page.getByRole('textbox', { name: 'Search chats' }).fill('4821');
+  await getField(page, 'Search chats').fill('4821');
   await expect(page.getByRole('heading', { name: 'Messages' })).toBeVisible();
   await captureScreenVariants(page, 'search-unusual-content');
 });

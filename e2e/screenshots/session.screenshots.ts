@@ -4,6 +4,7 @@ import {
   captureScreenVariants,
   expect,
   getButton,
+  getTab,
   openChat,
   sendReply,
   test,
@@ -67,7 +68,7 @@ test('sign-out with unsent messages', async ({ store, adminDevice }) => {
   await adminDevice.goOffline();
   await sendReply(page, 'It ships today');
   await getButton(page, 'Back').click();
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await getTab(page, 'Settings').click();
   await getButton(page, 'Sign out').click();
   await captureScreen(page, 'sign-out-confirmation');
 });

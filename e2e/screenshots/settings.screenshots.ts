@@ -5,12 +5,14 @@ import {
   dismissSheet,
   expect,
   getButton,
+  getField,
+  getTab,
   holdRequests,
   test,
   waitForSheetToClose,
 } from '../support';
 import { setNotificationPermission } from '../support/notifications';
-import { getRow, getTab, openSetting } from '../support/settings';
+import { getRow, openSetting } from '../support/settings';
 import { LONG_NAME } from './scenes';
 
 const SETTINGS_URL = /\/settings$/;
@@ -39,10 +41,6 @@ async function createRules({ admin, id }) {
   for (const autoReply of autoReplies) {
     await admin.http.post(`/stores/${id}/auto-replies`, autoReply);
   }
-}
-
-function getField(page, name) {
-  return page.getByRole('textbox', { name, exact: true });
 }
 
 test('settings of an admin', async ({ store, adminDevice: { page } }) => {

@@ -7,6 +7,15 @@ export function getButton(page: Page, name: string): Locator {
   return page.getByRole('button', { name, exact: true });
 }
 
+export function getField(page: Page, name: string): Locator {
+  return page.getByRole('textbox', { name, exact: true });
+}
+
+/** Matches a tab by its label, whatever unread count follows it. */
+export function getTab(page: Page, name: string): Locator {
+  return page.getByRole('tab', { name: new RegExp(`^${name}`) });
+}
+
 export function getInboxRow(page: Page, customerName: string): Locator {
   return page.getByRole('button', {
     name: new RegExp(`^${customerName}, (?!.*customer details$)`),
@@ -19,7 +28,7 @@ export function getBubble(page: Page, text: string | RegExp): Locator {
 }
 
 export function getComposer(page: Page): Locator {
-  return page.getByRole('textbox', { name: 'Message', exact: true });
+  return getField(page, 'Message');
 }
 
 export async function openChat(page: Page, customerName: string): Promise<void> {

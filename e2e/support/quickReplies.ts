@@ -23,7 +23,3 @@ export async function listQuickReplies(agent: AgentClient): Promise<Schemas['Qui
 export function getQuickReply(page: Page, title: string): Locator {
   return page.getByRole('button', { name: new RegExp(`^${title}, `) });
 }
-
-export function getEditorField(page: Page, name: 'Title' | 'Reply'): Locator {
-  return page.getByRole('textbox', { name, exact: true });
-}

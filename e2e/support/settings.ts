@@ -1,8 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-export function getTab(page: Page, name: string): Locator {
-  return page.getByRole('tab', { name: new RegExp(`^${name}`) });
-}
+import { getTab } from './chat';
 
 /** Matches a row by its title, whatever value follows it. */
 export function getRow(page: Page, title: string): Locator {

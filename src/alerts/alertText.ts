@@ -1,8 +1,10 @@
 import type { Alert, Push } from '../api/alertApi';
 import { i18n } from '../i18n';
+import { truncateText } from '../i18n/truncateText';
 import { summarizeContent } from '../messages/messageSummary';
 import { formatMinutes } from '../time/formatMinutes';
 
+/** A longer name would push the rest of the title out of view. */
 const MAX_NAME_LENGTH = 28;
 /** Hebrew, Arabic and the other right-to-left blocks of the Basic Multilingual Plane. */
 const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
@@ -15,7 +17,8 @@ export interface AlertText {
 /** The wording that a feed row and a system notification share. */
 export function describeAlert(alert: Alert | Push): AlertText {
   const name =
-    isolateDirection(truncateName(alert.customer_name)) || i18n.t('alerts.anonymousCustomer');
+    isolateDirection(truncateText(alert.customer_name, MAX_NAME_LENGTH)) ||
+    i18n.t('alerts.anonymousCustomer');
   const keywords = alert.keywords
     .map(keyword => i18n.t('alerts.quotedKeyword', { keyword: isolateDirection(keyword) }))
     .join(', ');
@@ -46,14 +49,6 @@ function describeBody(alert: Alert | Push): string {
 
 function describePreview({ preview, attachment_kind: kind }: Alert | Push): string {
   return summarizeContent(preview, kind ? { kind, name: i18n.t('alerts.document') } : undefined);
-}
-
-/** A long name would push the rest of the title out of view. */
-function truncateName(name: string): string {
-  const characters = Array.from(name);
-  return characters.length > MAX_NAME_LENGTH
-    ? `${characters.slice(0, MAX_NAME_LENGTH - 1).join('')}…`
-    : name;
 }
 
 /** Keeps right-to-left `text` from reordering the sentence around it. */

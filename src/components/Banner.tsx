@@ -7,6 +7,12 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
 
+/** The margins of a banner between a screen's header and its content. */
+export const HEADER_BANNER_STYLE: ViewStyle = {
+  marginBottom: spacing.sm,
+  marginHorizontal: spacing.lg,
+};
+
 interface BannerProps {
   icon: LucideIcon;
   text: string;

@@ -13,24 +13,15 @@ interface ChipProps {
   accessibilityLabel?: string;
   /** Makes the chip a toggle. */
   isChecked?: boolean;
-  isDisabled?: boolean;
 }
 
-export function Chip({
-  label,
-  onPress,
-  icon,
-  accessibilityLabel = label,
-  isChecked,
-  isDisabled,
-}: ChipProps) {
+export function Chip({ label, onPress, icon, accessibilityLabel = label, isChecked }: ChipProps) {
   const styles = useStyles();
   const color = isChecked ? 'accent' : 'textSecondary';
   return (
     <Touchable
       aria-checked={isChecked}
       aria-label={accessibilityLabel}
-      disabled={isDisabled}
       onPress={onPress}
       role={isChecked === undefined ? 'button' : 'checkbox'}
       style={[styles.chip, isChecked && styles.checked]}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,16 +7,16 @@ import { spacing } from '../theme';
 
 interface ScrollContentProps {
   children: ReactNode;
-  gap?: number;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** The scrolling body of a screen. It keeps the focused field above the keyboard. */
-export function ScrollContent({ children, gap = spacing.sm }: ScrollContentProps) {
+export function ScrollContent({ children, style }: ScrollContentProps) {
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAwareScrollView
       bottomOffset={spacing.xxxl}
-      contentContainerStyle={[styles.content, { gap, paddingBottom: insets.bottom + spacing.lg }]}
+      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }, style]}
       keyboardShouldPersistTaps="handled"
     >
       {children}
@@ -25,5 +25,5 @@ export function ScrollContent({ children, gap = spacing.sm }: ScrollContentProps
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: spacing.lg },
+  content: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

@@ -1,20 +1,31 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { spacing, useColors } from '../theme';
+import { spacing, useColors, type ColorName } from '../theme';
 
 interface SpinnerProps {
+  label?: string;
+  color?: ColorName;
   padding?: number;
+  style?: StyleProp<ViewStyle>;
 }
 
-export function Spinner({ padding = spacing.lg }: SpinnerProps) {
+export function Spinner({ label, color = 'textMuted', padding = spacing.lg, style }: SpinnerProps) {
   const { t } = useTranslation();
   const colors = useColors();
+  // On phones `ActivityIndicator` ignores `aria-label`, so its parent carries the label.
   return (
-    <ActivityIndicator
-      aria-label={t('common.loading')}
-      color={colors.textMuted}
-      style={{ padding }}
-    />
+    <View
+      accessible
+      aria-label={label ?? t('common.loading')}
+      role="progressbar"
+      style={[styles.spinner, { padding }, style]}
+    >
+      <ActivityIndicator aria-hidden color={colors[color]} />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  spinner: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -21,7 +21,13 @@ export function StackHeader({ title, children }: StackHeaderProps) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
+    <View
+      style={[
+        styles.header,
+        title !== undefined && styles.titledHeader,
+        { paddingTop: insets.top + spacing.sm },
+      ]}
+    >
       <View style={styles.backButton}>
         <IconButton
           icon={ChevronLeft}
@@ -55,6 +61,8 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
     paddingRight: spacing.md,
   },
+  // Aligns the action with the content. A header without a title needs the width for its children.
+  titledHeader: { paddingRight: spacing.lg },
   backButton: { marginRight: -6 },
   title: { flex: 1 },
 });

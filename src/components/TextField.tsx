@@ -10,12 +10,13 @@ import {
   useColors,
 } from '../theme';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 interface TextFieldProps extends TextInputProps {
   label: string;
   hint?: string;
   error?: string;
-  /** Shown opposite the label, such as "12/40". */
+  /** Shown opposite the label, such as "12 / 40". */
   counter?: string;
   ref?: Ref<TextInput>;
 }
@@ -24,6 +25,7 @@ export function TextField({ label, hint, error, counter, style, ...inputProps }:
   const styles = useStyles();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <View style={styles.labelRow}>
@@ -79,16 +81,22 @@ const useStyles = createThemedStyles(colors =>
     field: { gap: spacing.sm },
     labelRow: { alignItems: 'center', flexDirection: 'row', justifyContent: 'space-between' },
     input: {
-      ...typography.message,
       backgroundColor: colors.surface,
       borderColor: colors.border,
       borderRadius: radii.field,
       borderWidth: 1,
       color: colors.textPrimary,
+      fontFamily: typography.message.fontFamily,
+      fontSize: typography.message.fontSize,
       minHeight: 48,
       padding: spacing.md,
     },
-    multiline: { minHeight: 132, textAlignVertical: 'top' },
+    // iOS misaligns the text of a single-line field that has a line height.
+    multiline: {
+      lineHeight: typography.message.lineHeight,
+      minHeight: 132,
+      textAlignVertical: 'top',
+    },
     focused: { borderColor: colors.accent },
     invalid: { borderColor: colors.danger },
   })

@@ -27,7 +27,7 @@ const GROUP_SLUGS = {
 export type Category = keyof typeof GROUP_SLUGS;
 export const CATEGORIES = Object.keys(GROUP_SLUGS) as Category[];
 
-export const SKIN_TONE_MODIFIERS = {
+const SKIN_TONE_MODIFIERS = {
   none: '',
   light: '\u{1F3FB}',
   mediumLight: '\u{1F3FC}',

@@ -1,11 +1,11 @@
-import { createFakeMediaServices } from '../../dev/fakes/fakeMediaServices';
+import { createTestServices, FakeServer } from '../../test';
 import { MEGABYTE } from './fileFormats';
 import { prepareFile } from './prepareFile';
 
 let services;
 
 beforeEach(() => {
-  services = createFakeMediaServices();
+  services = createTestServices(new FakeServer());
 });
 
 function prepareNamedFile(name, sizeBytes, mime = null) {

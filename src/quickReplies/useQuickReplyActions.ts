@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { getErrorCode } from '../api/ApiError';
 import type { QuickReply } from '../api/quickReplyApi';
 import { useToast } from '../components/Toast';
 import { i18n } from '../i18n';
@@ -12,9 +11,7 @@ export function describeFailure(
   action: 'save' | 'favorite' | 'delete' | 'restore',
   error: unknown
 ): string {
-  const isLimitExceeded = getErrorCode(error) === 'quick_reply_limit_exceeded';
-  const reason = isLimitExceeded ? i18n.t('quickReplies.failed.limit') : describeError(error);
-  return i18n.t(`quickReplies.failed.${action}`, { reason });
+  return i18n.t(`quickReplies.failed.${action}`, { reason: describeError(error) });
 }
 
 export function useFavoriteToggle(onFailure: (text: string) => void): (reply: QuickReply) => void {

@@ -4,17 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
 import { Chip } from '../components/Chip';
+import { ChipRow } from '../components/FieldGroup';
+import { StackPage } from '../components/StackPage';
 import { Text } from '../components/Text';
 import { TextField } from '../components/TextField';
 import { useDiscardConfirmation } from '../components/useDiscardConfirmation';
 import type { ScreenProps } from '../navigation/routes';
-import { ChipRow } from '../settings/components/FieldGroup';
-import { QueryPlaceholder } from '../settings/components/QueryPlaceholder';
 import { ReadOnlyNote } from '../settings/components/ReadOnlyNote';
 import { SaveError } from '../settings/components/SaveError';
-import { SettingsPage } from '../settings/components/SettingsPage';
 import { settingsQueries } from '../settings/settingsQueries';
 import { parseTimerMinutes, TIMERS } from '../settings/timerRules';
+import { QueryPlaceholder } from '../state/QueryPlaceholder';
 import { useActiveStore } from '../stores/activeStore';
 import { formatMinutes } from '../time/formatMinutes';
 
@@ -48,7 +48,7 @@ export function AlertTimerScreen({ route }: ScreenProps<'AlertTimer'>) {
   }
 
   return (
-    <SettingsPage
+    <StackPage
       banner={<SaveError error={saving.error} />}
       description={t(`settings.timers.${timerName}.description`)}
       title={t(`settings.timers.${timerName}.title`)}
@@ -97,6 +97,6 @@ export function AlertTimerScreen({ route }: ScreenProps<'AlertTimer'>) {
       )}
       <ReadOnlyNote />
       {discardSheet}
-    </SettingsPage>
+    </StackPage>
   );
 }

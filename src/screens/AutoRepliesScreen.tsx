@@ -5,12 +5,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '../components/EmptyState';
 import { IconButton } from '../components/IconButton';
+import { StackPage } from '../components/StackPage';
 import type { ScreenProps } from '../navigation/routes';
 import { AutoReplyCard } from '../settings/components/AutoReplyCard';
-import { QueryPlaceholder } from '../settings/components/QueryPlaceholder';
 import { ReadOnlyNote } from '../settings/components/ReadOnlyNote';
-import { SettingsPage } from '../settings/components/SettingsPage';
 import { settingsQueries } from '../settings/settingsQueries';
+import { QueryPlaceholder } from '../state/QueryPlaceholder';
 import { useActiveStore } from '../stores/activeStore';
 import { spacing } from '../theme';
 
@@ -26,7 +26,7 @@ export function AutoRepliesScreen({ navigation }: ScreenProps<'AutoReplies'>) {
     : undefined;
 
   return (
-    <SettingsPage
+    <StackPage
       description={t('settings.autoReplies.description')}
       headerAction={createAction && <IconButton {...createAction} icon={Plus} variant="primary" />}
       title={t('settings.autoReplies.title')}
@@ -50,7 +50,7 @@ export function AutoRepliesScreen({ navigation }: ScreenProps<'AutoReplies'>) {
           />
         ))}
       </View>
-    </SettingsPage>
+    </StackPage>
   );
 }
 

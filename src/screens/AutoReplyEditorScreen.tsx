@@ -7,8 +7,10 @@ import { Banner } from '../components/Banner';
 import { Button } from '../components/Button';
 import { ConfirmSheet } from '../components/ConfirmSheet';
 import { useSheet } from '../components/Sheet';
+import { StackPage } from '../components/StackPage';
 import { useToast } from '../components/Toast';
 import { useDiscardConfirmation } from '../components/useDiscardConfirmation';
+import { describeError } from '../i18n/describeError';
 import { useServices } from '../native/services';
 import type { ScreenProps } from '../navigation/routes';
 import {
@@ -19,8 +21,6 @@ import {
 } from '../settings/autoReplyForm';
 import { AutoReplyFields } from '../settings/components/AutoReplyFields';
 import { SaveError } from '../settings/components/SaveError';
-import { SettingsPage } from '../settings/components/SettingsPage';
-import { describeSettingsError } from '../settings/describeSettingsError';
 import { settingsQueries } from '../settings/settingsQueries';
 import { useActiveStore } from '../stores/activeStore';
 
@@ -63,14 +63,14 @@ export function AutoReplyEditorScreen({ route }: ScreenProps<'AutoReplyEditor'>)
   async function submitDeletion(autoReplyId: string): Promise<void> {
     const { error } = await deleteAutoReply({ storeId, autoReplyId });
     if (error) {
-      showToast({ text: describeSettingsError(error) });
+      showToast({ text: describeError(error) });
     } else {
       goBackWithoutConfirmation();
     }
   }
 
   return (
-    <SettingsPage
+    <StackPage
       banner={<SaveError error={saving.error} hasInvalidField={hasSubmitted && !isValid} />}
       headerAction={
         <Button
@@ -109,6 +109,6 @@ export function AutoReplyEditorScreen({ route }: ScreenProps<'AutoReplyEditor'>)
         />
       )}
       {discardSheet}
-    </SettingsPage>
+    </StackPage>
   );
 }

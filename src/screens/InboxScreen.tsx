@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
+import { HEADER_BANNER_STYLE } from '../components/Banner';
 import { IconButton } from '../components/IconButton';
 import { Screen } from '../components/Screen';
 import { useSheet } from '../components/Sheet';
@@ -12,7 +12,6 @@ import { InboxControls } from '../conversations/components/InboxControls';
 import { InboxList } from '../conversations/components/InboxList';
 import { ConnectionBanner } from '../realtime/ConnectionBanner';
 import { TabHeader } from '../stores/components/TabHeader';
-import { spacing } from '../theme';
 
 export function InboxScreen() {
   const { t } = useTranslation();
@@ -35,14 +34,10 @@ export function InboxScreen() {
         />
       </TabHeader>
       <InboxControls />
-      <ActiveFilterBanner style={styles.banner} />
-      <ConnectionBanner style={styles.banner} />
+      <ActiveFilterBanner style={HEADER_BANNER_STYLE} />
+      <ConnectionBanner style={HEADER_BANNER_STYLE} />
       <InboxList />
       <FilterSheet controller={filterSheet} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  banner: { marginBottom: spacing.sm, marginHorizontal: spacing.lg },
-});

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { getErrorCode } from '../api/ApiError';
 import type { Role } from '../api/memberApi';
 import { Button } from '../components/Button';
+import { StackPage } from '../components/StackPage';
 import { TextField } from '../components/TextField';
 import { useToast } from '../components/Toast';
 import { useDiscardConfirmation } from '../components/useDiscardConfirmation';
+import { describeError } from '../i18n/describeError';
 import { RolePicker } from '../settings/components/RolePicker';
-import { SettingsPage } from '../settings/components/SettingsPage';
-import { describeSettingsError } from '../settings/describeSettingsError';
 import { parseEmailAddress } from '../settings/emailAddress';
 import { teamQueries } from '../settings/teamQueries';
 import { useActiveStore } from '../stores/activeStore';
@@ -35,9 +35,7 @@ export function InviteScreen() {
     if (error) {
       // The server checks an address more strictly than `parseEmailAddress` does.
       const isAddressRefused = getErrorCode(error) === 'invalid_request';
-      setErrorText(
-        isAddressRefused ? t('settings.invite.emailInvalid') : describeSettingsError(error)
-      );
+      setErrorText(isAddressRefused ? t('settings.invite.emailInvalid') : describeError(error));
     } else {
       showToast({ text: t('settings.invite.sent', { email }) });
       goBackWithoutConfirmation();
@@ -45,7 +43,7 @@ export function InviteScreen() {
   }
 
   return (
-    <SettingsPage description={t('settings.invite.description')} title={t('settings.invite.title')}>
+    <StackPage description={t('settings.invite.description')} title={t('settings.invite.title')}>
       <TextField
         autoCapitalize="none"
         autoCorrect={false}
@@ -67,6 +65,6 @@ export function InviteScreen() {
         onPress={() => void sendInvite()}
       />
       {discardSheet}
-    </SettingsPage>
+    </StackPage>
   );
 }

@@ -2,15 +2,15 @@ import Flag from 'lucide-react-native/icons/flag';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../components/EmptyState';
+import { StackPage } from '../components/StackPage';
 import { useToast } from '../components/Toast';
 import { KeywordChips } from '../settings/components/KeywordChips';
 import { KeywordField } from '../settings/components/KeywordField';
-import { QueryPlaceholder } from '../settings/components/QueryPlaceholder';
 import { ReadOnlyNote } from '../settings/components/ReadOnlyNote';
 import { SaveError } from '../settings/components/SaveError';
-import { SettingsPage } from '../settings/components/SettingsPage';
 import { settingsQueries } from '../settings/settingsQueries';
 import { useAppStore } from '../state/hooks';
+import { QueryPlaceholder } from '../state/QueryPlaceholder';
 import { useActiveStore } from '../stores/activeStore';
 
 export function KeywordsScreen() {
@@ -49,7 +49,7 @@ export function KeywordsScreen() {
   }
 
   return (
-    <SettingsPage
+    <StackPage
       banner={<SaveError error={saving.error} />}
       description={t('settings.keywords.description')}
       title={t('settings.keywords.title')}
@@ -73,6 +73,6 @@ export function KeywordsScreen() {
           onRemove={isAdmin ? keyword => void removeKeyword(keyword) : undefined}
         />
       )}
-    </SettingsPage>
+    </StackPage>
   );
 }

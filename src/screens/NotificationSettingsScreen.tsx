@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FieldGroup } from '../components/FieldGroup';
 import { ListGroup } from '../components/ListGroup';
+import { StackPage } from '../components/StackPage';
 import { SwitchRow } from '../components/SwitchRow';
 import { Text } from '../components/Text';
 import { setPushEnabled } from '../settings/accountThunks';
-import { FieldGroup } from '../settings/components/FieldGroup';
 import { PermissionCard } from '../settings/components/PermissionCard';
 import { SaveError } from '../settings/components/SaveError';
-import { SettingsPage } from '../settings/components/SettingsPage';
 import { useAppDispatch } from '../state/hooks';
 import { useActiveStore } from '../stores/activeStore';
 
@@ -28,7 +28,7 @@ export function NotificationSettingsScreen() {
   }
 
   return (
-    <SettingsPage banner={<SaveError error={error} />} title={t('settings.notifications.title')}>
+    <StackPage banner={<SaveError error={error} />} title={t('settings.notifications.title')}>
       <FieldGroup label={t('settings.notifications.thisPhone')}>
         <PermissionCard />
       </FieldGroup>
@@ -45,6 +45,6 @@ export function NotificationSettingsScreen() {
           {t(`settings.notifications.${isPushEnabled ? 'pushHint' : 'pushOffHint'}`)}
         </Text>
       </FieldGroup>
-    </SettingsPage>
+    </StackPage>
   );
 }

@@ -1,10 +1,10 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { alertQueries, useUnreadAlertCount } from '../alerts/alertQueries';
 import { AlertFeed } from '../alerts/components/AlertFeed';
 import { PermissionHint } from '../alerts/components/PermissionHint';
+import { HEADER_BANNER_STYLE } from '../components/Banner';
 import { IconButton } from '../components/IconButton';
 import { Screen } from '../components/Screen';
 import { useToast } from '../components/Toast';
@@ -12,7 +12,6 @@ import { describeError } from '../i18n/describeError';
 import { ConnectionBanner } from '../realtime/ConnectionBanner';
 import { useActiveStore } from '../stores/activeStore';
 import { TabHeader } from '../stores/components/TabHeader';
-import { spacing } from '../theme';
 
 export function NotificationsScreen() {
   const { t } = useTranslation();
@@ -39,13 +38,9 @@ export function NotificationsScreen() {
           variant="outlined"
         />
       </TabHeader>
-      <ConnectionBanner style={styles.banner} />
-      <PermissionHint style={styles.banner} />
+      <ConnectionBanner style={HEADER_BANNER_STYLE} />
+      <PermissionHint style={HEADER_BANNER_STYLE} />
       <AlertFeed key={storeId} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  banner: { marginBottom: spacing.sm, marginHorizontal: spacing.lg },
-});

@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { QuickReply } from '../api/quickReplyApi';
-import { Banner } from '../components/Banner';
 import { IconButton } from '../components/IconButton';
+import { OfflineBanner } from '../components/OfflineBanner';
 import { Screen } from '../components/Screen';
 import { SearchField } from '../components/SearchField';
 import {
@@ -85,12 +84,7 @@ export function QuickRepliesScreen() {
         />
       )}
       {isOffline && replyCount > 0 && (
-        <Banner
-          icon={WifiOff}
-          style={styles.control}
-          text={t('quickReplies.offline')}
-          tone="warning"
-        />
+        <OfflineBanner style={styles.control} text={t('quickReplies.offline')} />
       )}
       <QuickReplyList isRefreshable onCreate={openEditor} query={query} renderReply={renderReply} />
     </Screen>

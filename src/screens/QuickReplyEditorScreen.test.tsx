@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { advanceTime, FakeServer } from '../../test';
+import { FakeServer } from '../../test';
+import { fillField, pressControl } from '../../test/interactions';
 import {
   buildQuickReply,
   QUICK_REPLY_ROUTES,
@@ -10,31 +11,24 @@ import { renderApp } from '../../test/render';
 
 const FAVORITE = buildQuickReply({ title: 'Shipping', favorite: true });
 
-async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(500);
-  await advanceTime(500);
-}
-
 async function openEditor(buttonName: string | RegExp = 'New quick reply') {
   const server = new FakeServer();
   const listStoredReplies = registerQuickReplyRoutes(server, [FAVORITE]);
   await renderApp(server);
-  fireEvent.press(screen.getByRole('tab', { name: 'Quick replies' }));
-  await advanceTime(100);
-  await pressButton(buttonName);
+  await pressControl('tab', 'Quick replies');
+  await pressControl('button', buttonName);
   return { server, listStoredReplies };
 }
 
 function fillForm(): void {
-  fireEvent.changeText(screen.getByLabelText('Title'), 'Refund');
-  fireEvent.changeText(screen.getByLabelText('Reply'), 'It is on its way.');
+  fillField('Title', 'Refund');
+  fillField('Reply', 'It is on its way.');
 }
 
 it('names the missing fields instead of saving', async () => {
   const { server } = await openEditor();
 
-  await pressButton('Save');
+  await pressControl('button', 'Save');
 
   expect(screen.getByText('Give the reply a title.')).toBeOnTheScreen();
   expect(screen.getByText('Write the reply.')).toBeOnTheScreen();
@@ -46,7 +40,7 @@ it('keeps the text and names the cause when the save fails', async () => {
   server.http.failNext(QUICK_REPLY_ROUTES.save, 422, 'quick_reply_limit_exceeded');
   fillForm();
 
-  await pressButton('Save');
+  await pressControl('button', 'Save');
 
   expect(screen.getByText(/Delete one first/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Reply')).toHaveDisplayValue('It is on its way.');
@@ -57,8 +51,8 @@ it('creates one reply when the save is repeated after a lost response', async ()
   server.http.loseNextResponse(QUICK_REPLY_ROUTES.save);
   fillForm();
 
-  await pressButton('Save');
-  await pressButton('Save');
+  await pressControl('button', 'Save');
+  await pressControl('button', 'Save');
 
   expect(listStoredReplies().map(({ title }) => title)).toEqual(['Shipping', 'Refund']);
 });
@@ -67,7 +61,7 @@ it('keeps the star of an edited reply', async () => {
   const { listStoredReplies } = await openEditor(/^Shipping, /);
   fillForm();
 
-  await pressButton('Save');
+  await pressControl('button', 'Save');
 
   expect(listStoredReplies()).toMatchObject([{ id: FAVORITE.id, title: 'Refund', favorite: true }]);
 });
@@ -75,7 +69,7 @@ it('keeps the star of an edited reply', async () => {
 it('deletes the reply with its Delete button', async () => {
   const { listStoredReplies } = await openEditor(/^Shipping, /);
 
-  await pressButton('Delete quick reply');
+  await pressControl('button', 'Delete quick reply');
 
   expect(listStoredReplies()).toEqual([]);
 });
@@ -83,7 +77,7 @@ it('deletes the reply with its Delete button', async () => {
 it('warns about a placeholder that will not be filled in', async () => {
   await openEditor();
 
-  fireEvent.changeText(screen.getByLabelText('Reply'), 'Hi {{name}}');
+  fillField('Reply', 'Hi {{name}}');
 
   expect(screen.getByText(/^\{\{name\}\} won't be filled in/)).toBeOnTheScreen();
 });
@@ -92,7 +86,7 @@ it('asks before it discards typed text', async () => {
   await openEditor();
   fillForm();
 
-  await pressButton('Back');
+  await pressControl('button', 'Back');
 
   expect(screen.getByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
 });
@@ -100,7 +94,7 @@ it('asks before it discards typed text', async () => {
 it('closes without a question when nothing changed', async () => {
   await openEditor();
 
-  await pressButton('Back');
+  await pressControl('button', 'Back');
 
   expect(screen.queryByLabelText('Title')).toBeNull();
 });

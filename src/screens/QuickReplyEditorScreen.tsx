@@ -1,14 +1,12 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Banner } from '../components/Banner';
+import { HEADER_BANNER_STYLE } from '../components/Banner';
 import { Button } from '../components/Button';
-import { Screen } from '../components/Screen';
-import { ScrollContent } from '../components/ScrollContent';
-import { StackHeader } from '../components/StackHeader';
+import { ErrorBanner } from '../components/ErrorBanner';
+import { StackPage } from '../components/StackPage';
 import { TextField } from '../components/TextField';
 import { useToast } from '../components/Toast';
 import { useCursorInsertion } from '../components/useCursorInsertion';
@@ -22,7 +20,6 @@ import { quickReplyQueries, useQuickReplies } from '../quickReplies/quickReplyQu
 import { MAX_LENGTHS, validateField, type QuickReplyField } from '../quickReplies/quickReplyRules';
 import { describeFailure, useUndoableDeletion } from '../quickReplies/useQuickReplyActions';
 import { useActiveStore } from '../stores/activeStore';
-import { spacing } from '../theme';
 
 export function QuickReplyEditorScreen({ route }: ScreenProps<'QuickReplyEditor'>) {
   const { t } = useTranslation();
@@ -50,7 +47,7 @@ export function QuickReplyEditorScreen({ route }: ScreenProps<'QuickReplyEditor'
   function buildFieldProps(field: QuickReplyField, value: string) {
     const length = measureText(value);
     return {
-      counter: t('quickReplies.editor.counter', { length, limit: MAX_LENGTHS[field] }),
+      counter: t('common.lengthCounter', { length, limit: MAX_LENGTHS[field] }),
       editable: !saveRequest.isLoading,
       error: hasSubmitted || length > 0 ? validateField(field, value) : undefined,
       label: t(`quickReplies.editor.${field}`),
@@ -78,69 +75,64 @@ export function QuickReplyEditorScreen({ route }: ScreenProps<'QuickReplyEditor'
   }
 
   return (
-    <Screen>
-      <StackHeader
-        title={t(quickReplyId ? 'quickReplies.editor.editTitle' : 'quickReplies.create')}
-      >
+    <StackPage
+      banner={
+        saveRequest.isError && (
+          <ErrorBanner
+            style={HEADER_BANNER_STYLE}
+            text={describeFailure('save', saveRequest.error)}
+          />
+        )
+      }
+      headerAction={
         <Button
           isLoading={saveRequest.isLoading}
           label={t('common.save')}
           onPress={() => void submitForm()}
           size="compact"
-          style={styles.saveButton}
         />
-      </StackHeader>
-      {saveRequest.isError && (
-        <Banner
-          icon={CircleAlert}
-          style={styles.banner}
-          text={describeFailure('save', saveRequest.error)}
-          tone="danger"
+      }
+      title={t(quickReplyId ? 'quickReplies.editor.editTitle' : 'quickReplies.create')}
+    >
+      <TextField
+        autoFocus={!quickReplyId}
+        hint={t('quickReplies.editor.titleHint')}
+        onChangeText={setTitle}
+        onSubmitEditing={bodyInput.focusInput}
+        returnKeyType="next"
+        submitBehavior="submit"
+        {...buildFieldProps('title', title)}
+      />
+      <TextField
+        hint={
+          unknownPlaceholder &&
+          t('quickReplies.editor.unknownPlaceholder', { placeholder: unknownPlaceholder })
+        }
+        multiline
+        onChangeText={setBody}
+        style={styles.body}
+        {...buildFieldProps('body', body)}
+        {...bodyInput.inputProps}
+      />
+      <PlaceholderChips onInsert={bodyInput.insertText} />
+      {savedReply && (
+        <Button
+          icon={Trash}
+          label={t('quickReplies.editor.delete')}
+          onPress={() => {
+            deleteReply(savedReply);
+            goBackWithoutConfirmation();
+          }}
+          style={styles.deleteButton}
+          variant="danger"
         />
       )}
-      <ScrollContent gap={spacing.lg}>
-        <TextField
-          autoFocus={!quickReplyId}
-          hint={t('quickReplies.editor.titleHint')}
-          onChangeText={setTitle}
-          onSubmitEditing={bodyInput.focusInput}
-          returnKeyType="next"
-          submitBehavior="submit"
-          {...buildFieldProps('title', title)}
-        />
-        <TextField
-          hint={
-            unknownPlaceholder &&
-            t('quickReplies.editor.unknownPlaceholder', { placeholder: unknownPlaceholder })
-          }
-          multiline
-          onChangeText={setBody}
-          style={styles.body}
-          {...buildFieldProps('body', body)}
-          {...bodyInput.inputProps}
-        />
-        <PlaceholderChips onInsert={bodyInput.insertText} />
-        {savedReply && (
-          <Button
-            icon={Trash}
-            label={t('quickReplies.editor.delete')}
-            onPress={() => {
-              deleteReply(savedReply);
-              goBackWithoutConfirmation();
-            }}
-            style={styles.deleteButton}
-            variant="danger"
-          />
-        )}
-      </ScrollContent>
       {discardSheet}
-    </Screen>
+    </StackPage>
   );
 }
 
 const styles = StyleSheet.create({
-  saveButton: { marginRight: spacing.xs, paddingHorizontal: spacing.lg },
-  banner: { marginBottom: spacing.md, marginHorizontal: spacing.lg },
   // A fixed height keeps the placeholder chips near the cursor in a long reply.
   body: { height: 176 },
   deleteButton: { marginTop: 'auto' },

@@ -1,13 +1,13 @@
 import Search from 'lucide-react-native/icons/search';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { MAX_QUERY_LENGTH } from '../api/searchApi';
-import { Banner } from '../components/Banner';
+import { HEADER_BANNER_STYLE } from '../components/Banner';
 import { EmptyState } from '../components/EmptyState';
+import { OfflineBanner } from '../components/OfflineBanner';
 import { Screen } from '../components/Screen';
 import { SearchField } from '../components/SearchField';
 import { StackHeader } from '../components/StackHeader';
@@ -44,9 +44,7 @@ export function SearchScreen() {
           value={text}
         />
       </StackHeader>
-      {isOffline && (
-        <Banner icon={WifiOff} style={styles.banner} text={t('search.offline')} tone="warning" />
-      )}
+      {isOffline && <OfflineBanner style={HEADER_BANNER_STYLE} text={t('search.offline')} />}
       <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.results}>
         {query === '' ? (
           <SearchResultList emptyState={prompt} results={[]} />
@@ -60,6 +58,5 @@ export function SearchScreen() {
 
 const styles = StyleSheet.create({
   field: { flex: 1, marginRight: spacing.xs },
-  banner: { marginBottom: spacing.sm, marginHorizontal: spacing.lg },
   results: { flex: 1 },
 });

@@ -1,4 +1,3 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { EntryLayout } from '../auth/components/EntryLayout';
 import { signIn } from '../auth/sessionThunks';
 import { Banner } from '../components/Banner';
 import { Button } from '../components/Button';
+import { ErrorBanner } from '../components/ErrorBanner';
 import { describeErrorCode } from '../i18n/describeError';
 import { TextBubble } from '../messages/components/TextBubble';
 import { useAppDispatch, useAppSelector } from '../state/hooks';
@@ -41,11 +41,7 @@ export function SignInScreen() {
         <Banner icon={CircleCheck} text={t('settings.deletion.requested')} tone="success" />
       )}
       {signInStatus === 'failed' && (
-        <Banner
-          icon={CircleAlert}
-          text={t('auth.failed', { reason: describeErrorCode(signInErrorCode) })}
-          tone="danger"
-        />
+        <ErrorBanner text={t('auth.failed', { reason: describeErrorCode(signInErrorCode) })} />
       )}
       <Button
         isLoading={signInStatus === 'inProgress'}

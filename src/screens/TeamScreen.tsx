@@ -2,16 +2,16 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
 
 import type { Member } from '../api/memberApi';
+import { FieldGroup } from '../components/FieldGroup';
 import { IconButton } from '../components/IconButton';
 import { ListGroup } from '../components/ListGroup';
 import { useItemSheet } from '../components/Sheet';
+import { StackPage } from '../components/StackPage';
 import type { ScreenProps } from '../navigation/routes';
-import { FieldGroup } from '../settings/components/FieldGroup';
 import { InviteList } from '../settings/components/InviteList';
 import { MemberRow } from '../settings/components/MemberRow';
 import { MemberSheet } from '../settings/components/MemberSheet';
-import { QueryPlaceholder } from '../settings/components/QueryPlaceholder';
-import { SettingsPage } from '../settings/components/SettingsPage';
+import { QueryPlaceholder } from '../state/QueryPlaceholder';
 import { useActiveStore } from '../stores/activeStore';
 import { memberQueries } from '../stores/memberQueries';
 
@@ -24,7 +24,7 @@ export function TeamScreen({ navigation }: ScreenProps<'Team'>) {
   const memberSheet = useItemSheet<Member>();
 
   return (
-    <SettingsPage
+    <StackPage
       headerAction={
         isAdmin && (
           <IconButton
@@ -54,6 +54,6 @@ export function TeamScreen({ navigation }: ScreenProps<'Team'>) {
       )}
       {isAdmin && <InviteList />}
       <MemberSheet controller={memberSheet} />
-    </SettingsPage>
+    </StackPage>
   );
 }

@@ -1,9 +1,10 @@
 import { i18n } from '../i18n';
+import { truncateText } from '../i18n/truncateText';
 import { cleanText, measureText } from '../messages/messageRules';
 
 export const MAX_KEYWORD_COUNT = 200;
 const MAX_KEYWORD_LENGTH = 50;
-const EXCERPT_LENGTH = 20;
+const EXCERPT_LENGTH = 21;
 /** As on the server: commas and semicolons of several scripts, tabs and line breaks. */
 const SEPARATOR_PATTERN = /[,;\uff0c\uff1b\u3001\u060c\u061b\t-\r\u0085\u2028\u2029]/;
 
@@ -34,7 +35,7 @@ export function findKeywordError(
   }
   const longKeyword = newKeywords.find(keyword => measureText(keyword) > MAX_KEYWORD_LENGTH);
   if (longKeyword) {
-    const keyword = Array.from(longKeyword).slice(0, EXCERPT_LENGTH).join('');
+    const keyword = truncateText(longKeyword, EXCERPT_LENGTH);
     return i18n.t('settings.keywords.tooLong', { keyword, max: MAX_KEYWORD_LENGTH });
   }
   const count = existingKeywords.length + newKeywords.length;

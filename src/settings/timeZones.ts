@@ -1,4 +1,5 @@
 import type { TimeZone } from '../api/settingsApi';
+import { foldText } from '../search/textMatching';
 import { MINUTES_PER_HOUR } from '../time/formatMinutes';
 
 /** "America/New_York" becomes "New York". */
@@ -19,10 +20,10 @@ export function formatUtcOffset(offsetMinutes: number): string {
 /** Matches part of a name, such as "são paulo", or a whole offset, such as "GMT+05:30". */
 export function searchTimeZones(timeZones: TimeZone[], query: string): TimeZone[] {
   const offsetMinutes = parseUtcOffset(query);
-  const normalizedQuery = normalizeName(query);
+  const foldedQuery = foldName(query);
   return timeZones.filter(({ name, utc_offset_minutes }) =>
     offsetMinutes === null
-      ? normalizeName(name).includes(normalizedQuery)
+      ? foldName(name).includes(foldedQuery)
       : utc_offset_minutes === offsetMinutes
   );
 }
@@ -37,9 +38,6 @@ function parseUtcOffset(text: string): number | null {
 }
 
 /** Removes case, accents, spaces and punctuation. */
-function normalizeName(name: string): string {
-  return name
-    .normalize('NFD')
-    .toLowerCase()
-    .replace(/[^\p{L}\p{N}]/gu, '');
+function foldName(name: string): string {
+  return foldText(name).replace(/[^\p{L}\p{N}]/gu, '');
 }

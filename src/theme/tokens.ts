@@ -46,7 +46,7 @@ export const radii = {
 
 export const sizes = { touchTarget: 44, icon: 20, smallIcon: 14, tabIcon: 24 } as const;
 
-export const durationsMs = { fast: 120, base: 200, slow: 320 } as const;
+export const durationsMs = { base: 200 } as const;
 
 /** Largest system text scale for text inside a control of bounded size, such as a tab or badge. */
 export const COMPACT_FONT_SCALE = 1.3;

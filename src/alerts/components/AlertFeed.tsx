@@ -1,25 +1,25 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Bell from 'lucide-react-native/icons/bell';
 import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { Alert } from '../../api/alertApi';
-import { Banner } from '../../components/Banner';
+import { HEADER_BANNER_STYLE } from '../../components/Banner';
 import { CardList } from '../../components/CardList';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorBanner } from '../../components/ErrorBanner';
 import { SectionLabel } from '../../components/SectionLabel';
 import { Spinner } from '../../components/Spinner';
 import { selectIsOffline } from '../../realtime/connectionSlice';
 import { useAppSelector } from '../../state/hooks';
+import { QueryPlaceholder } from '../../state/QueryPlaceholder';
 import { useActiveStore } from '../../stores/activeStore';
-import { spacing } from '../../theme';
 import { useTimeFormats } from '../../time/timeFormats';
 import { useServerTime } from '../../time/useServerTime';
 import { alertQueries } from '../alertQueries';
 import { buildFeedRows, type FeedRow } from '../feedRows';
 import { AlertCard } from './AlertCard';
-import { FeedPlaceholder } from './FeedPlaceholder';
 
 export function AlertFeed() {
   const { t } = useTranslation();
@@ -54,12 +54,10 @@ export function AlertFeed() {
   return (
     <>
       {feed.isError && !isOffline && rows.length > 0 && (
-        <Banner
-          action={{ label: t('common.retry'), onPress: retryRequest }}
-          icon={CircleAlert}
-          style={styles.banner}
+        <ErrorBanner
+          onRetry={retryRequest}
+          style={HEADER_BANNER_STYLE}
           text={t('alerts.loadFailed')}
-          tone="danger"
         />
       )}
       <CardList
@@ -67,11 +65,23 @@ export function AlertFeed() {
         getItemType={({ type }) => type}
         keyExtractor={({ key }) => key}
         ListEmptyComponent={
-          <FeedPlaceholder
-            error={feed.isError ? feed.error : undefined}
-            isLoaded={pages !== undefined}
-            onRetry={retryRequest}
-          />
+          pages ? (
+            <EmptyState
+              description={t('alerts.emptyDescription')}
+              icon={Bell}
+              title={t('alerts.emptyTitle')}
+            />
+          ) : (
+            <QueryPlaceholder
+              errorTitle={t('alerts.loadFailed')}
+              offlineText={{
+                title: t('alerts.offlineTitle'),
+                description: t('alerts.offlineDescription'),
+              }}
+              query={feed}
+              skeletonLeading="tile"
+            />
+          )
         }
         ListFooterComponent={feed.isFetchingNextPage ? <Spinner /> : null}
         onEndReached={loadNextPage}
@@ -89,7 +99,3 @@ export function AlertFeed() {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  banner: { marginBottom: spacing.sm, marginHorizontal: spacing.lg },
-});

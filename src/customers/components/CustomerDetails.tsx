@@ -44,18 +44,18 @@ export function CustomerDetails({ conversation }: CustomerDetailsProps) {
             setIsCopied(true);
           }}
         >
-          <DetailRow icon={Mail} label={t('customers.email')} value={email}>
+          <CustomerField icon={Mail} label={t('customers.email')} value={email}>
             {isCopied ? (
               <Badge label={t('messages.actions.copied')} tone="success" />
             ) : (
               <Icon color="accent" icon={Copy} size={18} />
             )}
-          </DetailRow>
+          </CustomerField>
         </Touchable>
       ) : (
-        <DetailRow icon={Mail} label={t('customers.email')} value={t('customers.noEmail')} />
+        <CustomerField icon={Mail} label={t('customers.email')} value={t('customers.noEmail')} />
       )}
-      <DetailRow
+      <CustomerField
         icon={Calendar}
         label={t('customers.firstContact')}
         value={`${formatDate(createdAt)}, ${formatClockTime(createdAt)}`}
@@ -66,9 +66,9 @@ export function CustomerDetails({ conversation }: CustomerDetailsProps) {
           onPress={() => void links.openUrl(pageUrl).catch(() => setHasLinkFailed(true))}
           role="link"
         >
-          <DetailRow icon={Globe} label={t('customers.page')} value={formatUrl(pageUrl)}>
+          <CustomerField icon={Globe} label={t('customers.page')} value={formatUrl(pageUrl)}>
             <Icon color="accent" icon={ExternalLink} size={18} />
-          </DetailRow>
+          </CustomerField>
           {hasLinkFailed && (
             <Text color="danger" role="alert" style={styles.error} variant="caption">
               {t('customers.openPageFailed')}
@@ -80,14 +80,14 @@ export function CustomerDetails({ conversation }: CustomerDetailsProps) {
   );
 }
 
-interface DetailRowProps {
+interface CustomerFieldProps {
   icon: LucideIcon;
   label: string;
   value: string;
   children?: ReactNode;
 }
 
-function DetailRow({ icon, label, value, children }: DetailRowProps) {
+function CustomerField({ icon, label, value, children }: CustomerFieldProps) {
   return (
     <View style={styles.row}>
       <Icon icon={icon} />

@@ -4,6 +4,7 @@ export const common = {
   clearSearch: 'Clear search',
   delete: 'Delete',
   dismiss: 'Dismiss',
+  lengthCounter: '{{length, number}} / {{limit, number}}',
   loading: 'Loading',
   openSettings: 'Open Settings',
   retry: 'Retry',

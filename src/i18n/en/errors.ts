@@ -37,4 +37,12 @@ export const errors = {
   media_not_found: 'This file was deleted.',
   media_load_failed: 'Try again, or use Share to open it in another app.',
   download_failed: "The file couldn't be downloaded. Please try again.",
+
+  last_admin: 'A store needs at least one admin. Make someone else an admin first.',
+  already_member: 'This person is already on the team.',
+  member_not_found: 'This person is no longer on the team.',
+  invite_not_found: 'This invite was already accepted or cancelled.',
+  auto_reply_limit_exceeded: 'A store can have up to 50 auto-replies. Delete one first.',
+  auto_reply_not_found: 'Someone deleted this auto-reply.',
+  quick_reply_limit_exceeded: 'You have as many quick replies as you can keep. Delete one first.',
 } as const;

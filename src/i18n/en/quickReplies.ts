@@ -26,7 +26,6 @@ export const quickReplies = {
     favorite: "Couldn't change your favorites. {{reason}}",
     delete: "Couldn't delete the reply. {{reason}}",
     restore: "Couldn't restore the reply. {{reason}}",
-    limit: 'You have as many quick replies as you can keep. Delete one first.',
   },
   editor: {
     editTitle: 'Edit quick reply',
@@ -35,7 +34,6 @@ export const quickReplies = {
     titleHint: 'Only you see the title.',
     body: 'Reply',
     bodyPlaceholder: 'What the customer will read',
-    counter: '{{length, number}} / {{limit, number}}',
     missing: { title: 'Give the reply a title.', body: 'Write the reply.' },
     tooLong_one: 'Too long by {{count, number}} character.',
     tooLong_other: 'Too long by {{count, number}} characters.',

@@ -65,7 +65,7 @@ export const settings = {
     emptyDescription: 'Words like “refund” or “broken” show which chats need care first.',
     missing: 'Enter at least one keyword.',
     duplicate: 'Already on the list.',
-    tooLong: '“{{keyword}}…” is too long. A keyword can have up to {{max}} characters.',
+    tooLong: '“{{keyword}}” is too long. A keyword can have up to {{max}} characters.',
     tooMany: 'You can have up to {{max}} keywords. This would make {{count}}.',
   },
   autoReplies: {
@@ -181,13 +181,5 @@ export const settings = {
     confirm: 'Delete my data',
     failed: "Couldn't send your request. {{reason}}",
     requested: "Deletion requested. We'll email you when your data has been erased.",
-  },
-  errors: {
-    last_admin: 'A store needs at least one admin. Make someone else an admin first.',
-    already_member: 'This person is already on the team.',
-    member_not_found: 'This person is no longer on the team.',
-    invite_not_found: 'This invite was already accepted or cancelled.',
-    auto_reply_limit_exceeded: 'A store can have up to 50 auto-replies. Delete one first.',
-    auto_reply_not_found: 'Someone deleted this auto-reply.',
   },
 } as const;

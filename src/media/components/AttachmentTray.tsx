@@ -1,20 +1,14 @@
 import X from 'lucide-react-native/icons/x';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
+import { Spinner } from '../../components/Spinner';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { LocalFile } from '../../native/mediaServices';
-import {
-  COMPACT_FONT_SCALE,
-  createThemedStyles,
-  radii,
-  sizes,
-  spacing,
-  useColors,
-} from '../../theme';
+import { COMPACT_FONT_SCALE, createThemedStyles, radii, sizes, spacing } from '../../theme';
 import { describeFile } from '../fileDescriptions';
 import { useDraftAttachments } from '../useDraftAttachments';
 import { AttachmentProblems } from './AttachmentProblems';
@@ -31,7 +25,6 @@ interface AttachmentTrayProps {
 export function AttachmentTray({ conversationId }: AttachmentTrayProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const colors = useColors();
   const scrollView = useRef<ScrollView>(null);
   const { files, isPreparing, problems, removeFile, dismissProblems } =
     useDraftAttachments(conversationId);
@@ -57,11 +50,7 @@ export function AttachmentTray({ conversationId }: AttachmentTrayProps) {
             <TrayItem file={file} key={file.path} onRemove={() => removeFile(file)} />
           ))}
           {isPreparing && (
-            <ActivityIndicator
-              aria-label={t('media.tray.preparing')}
-              color={colors.textMuted}
-              style={[styles.item, styles.preview]}
-            />
+            <Spinner label={t('media.tray.preparing')} style={[styles.item, styles.preview]} />
           )}
         </ScrollView>
       )}

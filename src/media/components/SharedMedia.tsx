@@ -1,11 +1,10 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Attachment } from '../../api/messageApi';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { ErrorBanner } from '../../components/ErrorBanner';
 import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
@@ -62,12 +61,7 @@ export function SharedMedia({ conversationId, onBeforeOpen }: SharedMediaProps) 
         </Skeleton>
       )}
       {!attachments && !isFetching && (
-        <Banner
-          action={{ label: t('common.retry'), onPress: () => void refetch() }}
-          icon={TriangleAlert}
-          text={t('media.shared.failed')}
-          tone="warning"
-        />
+        <ErrorBanner onRetry={() => void refetch()} text={t('media.shared.failed')} />
       )}
     </View>
   );

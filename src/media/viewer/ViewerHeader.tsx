@@ -1,12 +1,13 @@
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Attachment } from '../../api/messageApi';
 import { IconButton } from '../../components/IconButton';
+import { Spinner } from '../../components/Spinner';
 import { StackHeader } from '../../components/StackHeader';
 import { Text } from '../../components/Text';
-import { COMPACT_FONT_SCALE, sizes, useColors } from '../../theme';
+import { COMPACT_FONT_SCALE, sizes } from '../../theme';
 import { describeFile } from '../fileDescriptions';
 import { useAttachmentSharing } from '../useAttachmentSharing';
 
@@ -16,7 +17,6 @@ interface ViewerHeaderProps {
 
 export function ViewerHeader({ attachment }: ViewerHeaderProps) {
   const { t } = useTranslation();
-  const colors = useColors();
   const { sharingId, shareAttachment } = useAttachmentSharing();
   const { name, page_count: pageCount, size_bytes: sizeBytes } = attachment;
   const details = [
@@ -41,9 +41,10 @@ export function ViewerHeader({ attachment }: ViewerHeaderProps) {
         </Text>
       </View>
       {sharingId === attachment.id ? (
-        <ActivityIndicator
-          aria-label={t('media.downloading', { name })}
-          color={colors.textSecondary}
+        <Spinner
+          color="textSecondary"
+          label={t('media.downloading', { name })}
+          padding={0}
           style={styles.spinner}
         />
       ) : (

@@ -1,19 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ErrorState } from '../../components/ErrorState';
+import { Spinner } from '../../components/Spinner';
 import { describeErrorCode } from '../../i18n/describeError';
 import type { MediaKind } from '../../native/mediaServices';
 import { radii, useColors } from '../../theme';
 
 export function LoadingOverlay() {
-  const { t } = useTranslation();
   const colors = useColors();
   return (
     <View style={[styles.overlay, styles.inert]}>
-      <ActivityIndicator
-        aria-label={t('common.loading')}
-        color={colors.textPrimary}
+      <Spinner
+        color="textPrimary"
         style={[styles.spinner, { backgroundColor: colors.background }]}
       />
     </View>

@@ -1,10 +1,9 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
+import { ChipRow, FieldGroup } from '../../components/FieldGroup';
 import { Text } from '../../components/Text';
-import { spacing } from '../../theme';
 import { PLACEHOLDER_NAMES, PLACEHOLDERS } from '../placeholders';
 
 interface PlaceholderChipsProps {
@@ -14,11 +13,8 @@ interface PlaceholderChipsProps {
 export function PlaceholderChips({ onInsert }: PlaceholderChipsProps) {
   const { t } = useTranslation();
   return (
-    <View style={styles.section}>
-      <Text color="textMuted" role="heading" variant="label">
-        {t('quickReplies.editor.placeholders')}
-      </Text>
-      <View style={styles.chips}>
+    <FieldGroup label={t('quickReplies.editor.placeholders')}>
+      <ChipRow>
         {PLACEHOLDER_NAMES.map(name => {
           const label = t(`quickReplies.placeholders.${name}`);
           return (
@@ -31,15 +27,10 @@ export function PlaceholderChips({ onInsert }: PlaceholderChipsProps) {
             />
           );
         })}
-      </View>
+      </ChipRow>
       <Text color="textMuted" variant="caption">
         {t('quickReplies.editor.placeholdersHint')}
       </Text>
-    </View>
+    </FieldGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  section: { gap: spacing.sm },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-});

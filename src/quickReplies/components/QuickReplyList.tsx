@@ -1,18 +1,13 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import Zap from 'lucide-react-native/icons/zap';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { QuickReply } from '../../api/quickReplyApi';
 import { CardList } from '../../components/CardList';
-import { CardListSkeleton } from '../../components/CardListSkeleton';
 import { EmptyState } from '../../components/EmptyState';
-import { ErrorState } from '../../components/ErrorState';
 import { SectionLabel } from '../../components/SectionLabel';
-import { describeError } from '../../i18n/describeError';
-import { selectIsOffline } from '../../realtime/connectionSlice';
-import { useAppSelector } from '../../state/hooks';
+import { QueryPlaceholder } from '../../state/QueryPlaceholder';
 import { useActiveStore } from '../../stores/activeStore';
 import { quickReplyQueries } from '../quickReplyQueries';
 import { buildQuickReplyRows } from '../quickReplyRows';
@@ -35,7 +30,6 @@ export function QuickReplyList({
 }: QuickReplyListProps) {
   const { t } = useTranslation();
   const { storeId } = useActiveStore();
-  const isOffline = useAppSelector(selectIsOffline);
   const request = quickReplyQueries.useListQuickRepliesQuery(storeId);
   const replies = request.currentData;
   const rows = useMemo(
@@ -54,27 +48,26 @@ export function QuickReplyList({
         />
       );
     }
-    if (replies || isOffline) {
-      const state = replies ? 'noMatch' : 'notCached';
+    if (replies) {
       return (
         <EmptyState
-          description={t(`quickReplies.${state}.description`)}
-          icon={replies ? SearchX : WifiOff}
-          title={t(`quickReplies.${state}.title`)}
+          description={t('quickReplies.noMatch.description')}
+          icon={SearchX}
+          title={t('quickReplies.noMatch.title')}
           tone="neutral"
         />
       );
     }
-    if (request.isError) {
-      return (
-        <ErrorState
-          description={describeError(request.error)}
-          onRetry={() => void request.refetch()}
-          title={t('quickReplies.failed.load')}
-        />
-      );
-    }
-    return <CardListSkeleton />;
+    return (
+      <QueryPlaceholder
+        errorTitle={t('quickReplies.failed.load')}
+        offlineText={{
+          title: t('quickReplies.notCached.title'),
+          description: t('quickReplies.notCached.description'),
+        }}
+        query={request}
+      />
+    );
   }
 
   return (

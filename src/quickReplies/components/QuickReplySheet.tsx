@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,8 +6,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Conversation } from '../../api/conversationApi';
 import type { QuickReply } from '../../api/quickReplyApi';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { ErrorBanner } from '../../components/ErrorBanner';
 import { SearchField } from '../../components/SearchField';
 import { Sheet, type SheetController } from '../../components/Sheet';
 import { spacing } from '../../theme';
@@ -92,7 +91,7 @@ function QuickReplyPicker({ conversation, onCreate, onSelect }: QuickReplyPicker
       {hasReplies && (
         <SearchField onChangeText={setQuery} placeholder={t('quickReplies.search')} value={query} />
       )}
-      {failureText !== null && <Banner icon={CircleAlert} text={failureText} tone="danger" />}
+      {failureText !== null && <ErrorBanner text={failureText} />}
       <View style={[styles.list, { height: height * LIST_HEIGHT_RATIO }]}>
         <QuickReplyList
           onCreate={onCreate}

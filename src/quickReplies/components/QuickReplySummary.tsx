@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../components/Text';
+import { truncateText } from '../../i18n/truncateText';
 
 /** Longer than two lines, and short enough that a row's layout stays cheap. */
 const MAX_PREVIEW_LENGTH = 200;
@@ -34,7 +35,7 @@ export function formatSpokenSummary(title: string, text: string): string {
 }
 
 function formatPreview(text: string): string {
-  return Array.from(text.replace(/\s+/g, ' ')).slice(0, MAX_PREVIEW_LENGTH).join('');
+  return truncateText(text.replace(/\s+/g, ' '), MAX_PREVIEW_LENGTH);
 }
 
 const styles = StyleSheet.create({

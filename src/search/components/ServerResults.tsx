@@ -1,12 +1,13 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { CardListSkeleton } from '../../components/CardListSkeleton';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
+import { Spinner } from '../../components/Spinner';
 import { describeError } from '../../i18n/describeError';
-import { spacing, useColors } from '../../theme';
+import { spacing } from '../../theme';
 import { useServerSearch } from '../useServerSearch';
 import { SearchResultList } from './SearchResultList';
 
@@ -16,7 +17,6 @@ interface ServerResultsProps {
 
 export function ServerResults({ query }: ServerResultsProps) {
   const { t } = useTranslation();
-  const colors = useColors();
   const { results, isSearching, error, retrySearch } = useServerSearch(query);
 
   function renderEmptyState() {
@@ -46,11 +46,7 @@ export function ServerResults({ query }: ServerResultsProps) {
     <View style={styles.container}>
       <SearchResultList emptyState={renderEmptyState()} results={error ? [] : (results ?? [])} />
       {isSearching && results && (
-        <ActivityIndicator
-          aria-label={t('search.searching')}
-          color={colors.textMuted}
-          style={styles.spinner}
-        />
+        <Spinner label={t('search.searching')} padding={0} style={styles.spinner} />
       )}
     </View>
   );

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { AutoReplyTrigger } from '../../api/settingsApi';
+import { FieldGroup } from '../../components/FieldGroup';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { SwitchRow } from '../../components/SwitchRow';
@@ -8,7 +9,6 @@ import { TextField } from '../../components/TextField';
 import { measureText } from '../../messages/messageRules';
 import { MAX_BODY_LENGTH, type AutoReplyErrors, type AutoReplyForm } from '../autoReplyForm';
 import { TRIGGER_ICONS } from './AutoReplyCard';
-import { FieldGroup } from './FieldGroup';
 import { HoursFields } from './HoursFields';
 
 const TRIGGERS: AutoReplyTrigger[] = ['first_message', 'outside_hours', 'keyword'];
@@ -24,7 +24,10 @@ export function AutoReplyFields({ form, errors, onChange }: AutoReplyFieldsProps
   return (
     <>
       <TextField
-        counter={`${measureText(form.body)}/${MAX_BODY_LENGTH}`}
+        counter={t('common.lengthCounter', {
+          length: measureText(form.body),
+          limit: MAX_BODY_LENGTH,
+        })}
         error={errors.body}
         label={t('settings.autoReplies.body')}
         multiline

@@ -1,13 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Archive from 'lucide-react-native/icons/archive';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { ErrorBanner } from '../../components/ErrorBanner';
+import { FieldGroup } from '../../components/FieldGroup';
 import { Icon } from '../../components/Icon';
 import { Sheet, type SheetController } from '../../components/Sheet';
 import { Text } from '../../components/Text';
@@ -16,7 +16,6 @@ import { useAppDispatch } from '../../state/hooks';
 import { useActiveStore } from '../../stores/activeStore';
 import { spacing, type ColorName } from '../../theme';
 import { requestDataDeletion } from '../accountThunks';
-import { FieldGroup } from './FieldGroup';
 
 const ERASED_ITEMS = ['erasedProfile', 'erasedActivity', 'erasedLocal'] as const;
 
@@ -57,11 +56,7 @@ export function DeletionSheet({ controller }: DeletionSheetProps) {
       </FieldGroup>
       {isAdmin && <Text color="textMuted">{t('settings.deletion.adminHint')}</Text>}
       {failureReason !== null && (
-        <Banner
-          icon={CircleAlert}
-          text={t('settings.deletion.failed', { reason: failureReason })}
-          tone="danger"
-        />
+        <ErrorBanner text={t('settings.deletion.failed', { reason: failureReason })} />
       )}
       <View style={styles.actions}>
         <Button

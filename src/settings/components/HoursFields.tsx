@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
+import { FieldGroup } from '../../components/FieldGroup';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { useSheet } from '../../components/Sheet';
@@ -13,7 +14,6 @@ import { spacing } from '../../theme';
 import { parseHours, type AutoReplyErrors, type AutoReplyForm } from '../autoReplyForm';
 import { describeHours, formatWeekday, WEEKDAYS } from '../businessHours';
 import { formatCity } from '../timeZones';
-import { FieldGroup } from './FieldGroup';
 import { TimeZoneSheet } from './TimeZoneSheet';
 
 const TIME_FIELDS = ['from', 'to'] as const;

@@ -1,19 +1,18 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Mail from 'lucide-react-native/icons/mail';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 
 import type { Invite } from '../../api/memberApi';
-import { Banner } from '../../components/Banner';
+import { ErrorBanner } from '../../components/ErrorBanner';
+import { FieldGroup } from '../../components/FieldGroup';
 import { IconButton } from '../../components/IconButton';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { useToast } from '../../components/Toast';
+import { describeError } from '../../i18n/describeError';
 import { useActiveStore } from '../../stores/activeStore';
 import { useTimeFormats } from '../../time/timeFormats';
-import { describeSettingsError } from '../describeSettingsError';
 import { teamQueries } from '../teamQueries';
-import { FieldGroup } from './FieldGroup';
 
 /** The pending invites. The server lists them for admins only. */
 export function InviteList() {
@@ -27,18 +26,13 @@ export function InviteList() {
   async function submitCancellation({ id: inviteId, email }: Invite): Promise<void> {
     const { error } = await cancelInvite({ storeId, inviteId });
     showToast({
-      text: error ? describeSettingsError(error) : t('settings.team.inviteCancelled', { email }),
+      text: error ? describeError(error) : t('settings.team.inviteCancelled', { email }),
     });
   }
 
   if (query.isError && !query.currentData) {
     return (
-      <Banner
-        action={{ label: t('common.retry'), onPress: () => void query.refetch() }}
-        icon={CircleAlert}
-        text={t('settings.team.invitesFailed')}
-        tone="danger"
-      />
+      <ErrorBanner onRetry={() => void query.refetch()} text={t('settings.team.invitesFailed')} />
     );
   }
   if (!query.currentData?.length) {

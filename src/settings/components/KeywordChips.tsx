@@ -2,12 +2,12 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ChipRow, FieldGroup } from '../../components/FieldGroup';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 import { MAX_KEYWORD_COUNT } from '../keywordRules';
-import { ChipRow, FieldGroup } from './FieldGroup';
 
 interface KeywordChipsProps {
   keywords: string[];

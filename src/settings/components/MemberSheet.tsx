@@ -8,8 +8,8 @@ import { ListRow } from '../../components/ListRow';
 import { Sheet, useSheet, type ItemSheetController } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useToast } from '../../components/Toast';
+import { describeError } from '../../i18n/describeError';
 import { useActiveStore } from '../../stores/activeStore';
-import { describeSettingsError } from '../describeSettingsError';
 import { teamQueries } from '../teamQueries';
 import { RolePicker } from './RolePicker';
 
@@ -29,7 +29,7 @@ export function MemberSheet({ controller }: MemberSheetProps) {
   }
   const { agent_id: agentId, display_name: name, email, role: currentRole } = controller.item;
   const removal = agentId === agent.id ? 'leave' : 'revoke';
-  const showError = (error: unknown) => showToast({ text: describeSettingsError(error) });
+  const showError = (error: unknown) => showToast({ text: describeError(error) });
 
   function selectRole(role: Role): void {
     controller.close();

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Role } from '../../api/memberApi';
+import { FieldGroup } from '../../components/FieldGroup';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
-import { FieldGroup } from './FieldGroup';
 
 const ROLES: Role[] = ['agent', 'admin'];
 

@@ -1,10 +1,8 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Banner } from '../../components/Banner';
-import { spacing } from '../../theme';
-import { describeSettingsError } from '../describeSettingsError';
+import { HEADER_BANNER_STYLE } from '../../components/Banner';
+import { ErrorBanner } from '../../components/ErrorBanner';
+import { describeError } from '../../i18n/describeError';
 
 interface SaveErrorProps {
   error: unknown;
@@ -12,23 +10,12 @@ interface SaveErrorProps {
   hasInvalidField?: boolean;
 }
 
-/** A `SettingsPage` banner. It renders nothing while there is no failure. */
+/** A `StackPage` banner. It renders nothing while there is no failure. */
 export function SaveError({ error, hasInvalidField = false }: SaveErrorProps) {
   const { t } = useTranslation();
   if (!error && !hasInvalidField) {
     return null;
   }
-  const reason = hasInvalidField ? t('settings.invalidField') : describeSettingsError(error);
-  return (
-    <Banner
-      icon={CircleAlert}
-      style={styles.banner}
-      text={t('settings.saveFailed', { reason })}
-      tone="danger"
-    />
-  );
+  const reason = hasInvalidField ? t('settings.invalidField') : describeError(error);
+  return <ErrorBanner style={HEADER_BANNER_STYLE} text={t('settings.saveFailed', { reason })} />;
 }
-
-const styles = StyleSheet.create({
-  banner: { marginBottom: spacing.md, marginHorizontal: spacing.lg },
-});

@@ -8,9 +8,9 @@ import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
 import { SearchField } from '../../components/SearchField';
 import { Sheet, type SheetController } from '../../components/Sheet';
+import { QueryPlaceholder } from '../../state/QueryPlaceholder';
 import { settingsQueries } from '../settingsQueries';
 import { formatCity, formatUtcOffset, searchTimeZones } from '../timeZones';
-import { QueryPlaceholder } from './QueryPlaceholder';
 
 interface TimeZoneSheetProps {
   controller: SheetController;

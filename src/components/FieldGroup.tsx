@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '../../components/Text';
-import { spacing } from '../../theme';
+import { spacing } from '../theme';
+import { Text } from './Text';
 
 interface FieldGroupProps {
   label: string;

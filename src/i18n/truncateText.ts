@@ -1,0 +1,5 @@
+/** Shortens `text` to `maxLength` code points, including the ellipsis. */
+export function truncateText(text: string, maxLength: number): string {
+  const codePoints = Array.from(text);
+  return codePoints.length > maxLength ? `${codePoints.slice(0, maxLength - 1).join('')}…` : text;
+}

@@ -44,6 +44,21 @@ test('opening a chat marks it read', async ({ store, adminDevice: { page } }) =>
     .toBe(0);
 });
 
+test('a short chat opened from a search result is marked read', async ({
+  store,
+  adminDevice: { page },
+}) => {
+  await store.startChat('Order 77120 has not arrived');
+  await getButton(page, 'Search').click();
+  await page.getByRole('textbox', { name: 'Search chats' }).fill('7712');
+
+  await page.getByRole('button', { name: /has not arrived/ }).click();
+
+  await expect
+    .poll(async () => (await store.admin.findConversation('Maya Okafor')).unread_count)
+    .toBe(0);
+});
+
 test('messages that arrive in the background stay unread', async ({ store, adminDevice }) => {
   const { customer } = await store.startChat();
   await openChat(adminDevice.page, 'Maya Okafor');

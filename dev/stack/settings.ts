@@ -73,6 +73,7 @@ export function buildServerEnvironment(settings: StackSettings): Record<string, 
     SMTP_URL: `smtp://${LOOPBACK_ADDRESS}:${settings.ports.smtp}`,
     MAIL_FROM: 'shopbell@example.com',
     CORS_ORIGINS: [settings.previewUrl, settings.widgetUrl].join(','),
+    LOG_LEVEL: process.env.LOG_LEVEL ?? 'WARNING',
     // Every local client has the same address, and so shares one rate limit.
     SESSIONS_PER_MINUTE: '10000',
   };

@@ -1,4 +1,5 @@
-import { useCallback, useRef, useState, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useCallback, useContext, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -42,6 +43,9 @@ export function useSheet(): SheetController {
       action?.();
     },
   }));
+  // A modal ignores focus, so it would stay above a chat that a notification opens.
+  const navigation = useContext(NavigationContext);
+  useEffect(() => navigation?.addListener('blur', actions.close), [actions, navigation]);
   return { isVisible, ...actions };
 }
 

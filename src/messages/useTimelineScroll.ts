@@ -13,6 +13,7 @@ interface TimelineScroll {
   followEnd: () => void;
   handleScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
   handleSizeChange: () => void;
+  handleLoad: (rowCount: number) => void;
 }
 
 interface TimelineScrollOptions {
@@ -56,6 +57,13 @@ export function useTimelineScroll({
       ) {
         // Rows that are added or measured also move the end, but only the agent scrolls upwards.
         setIsFollowing(false);
+      }
+    },
+    handleLoad(rowCount) {
+      // A list that starts at a message and already shows its last row never reports a scroll.
+      const list = listRef.current;
+      if (!startsAtEnd && !isDetached && list?.computeVisibleIndices().endIndex === rowCount - 1) {
+        setIsFollowing(true);
       }
     },
     handleSizeChange() {

@@ -6,7 +6,7 @@ import { watchState } from '../state/watchState';
 import { sendFailed, type OutboxItem } from './outboxSlice';
 import { deliverItem } from './outboxThunks';
 
-export const RETRY_DELAYS_MS = [1000, 2000, 4000];
+const RETRY_DELAYS_MS = [1000, 2000, 4000];
 const OFFLINE_RETRY_DELAY_MS = 5000;
 
 interface Delivery {

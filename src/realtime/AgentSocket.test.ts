@@ -1,6 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { startReplayServer } from '../../dev/replay/replayServer';
+import { startReplayServer } from '../../test/replayServer';
 import {
   buildMessage,
   CONVERSATION_ID,

@@ -1,11 +1,11 @@
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Banner } from '../components/Banner';
+import { OfflineBanner } from '../components/OfflineBanner';
 import { useAppSelector } from '../state/hooks';
 import { selectHasStorageFailed, selectIsOffline, selectIsSubscribed } from './connectionSlice';
 
@@ -27,7 +27,7 @@ export function ConnectionBanner({ style }: ConnectionBannerProps) {
     );
   }
   if (isOffline) {
-    return <Banner icon={WifiOff} style={style} text={t('connection.offline')} tone="warning" />;
+    return <OfflineBanner style={style} text={t('connection.offline')} />;
   }
   if (isReconnecting) {
     return (

@@ -11,7 +11,7 @@ function subscribeToTicks(onTick: () => void): () => void {
 }
 
 function getTickTimeMs(): number {
-  return Date.now() - (Date.now() % TICK_INTERVAL_MS);
+  return Math.floor(Date.now() / TICK_INTERVAL_MS) * TICK_INTERVAL_MS;
 }
 
 /** The server's current time in milliseconds. It re-renders the caller every 15 seconds. */

@@ -9,6 +9,7 @@ import type { ConversationStatus } from '../../api/conversationApi';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
+import { ChipRow } from '../../components/FieldGroup';
 import { SectionLabel } from '../../components/SectionLabel';
 import { Sheet, type SheetController } from '../../components/Sheet';
 import { useToast } from '../../components/Toast';
@@ -62,7 +63,7 @@ export function FilterSheet({ controller }: FilterSheetProps) {
       title={t('inbox.filter.title')}
     >
       <SectionLabel label={t('inbox.filter.status')} />
-      <View style={styles.chips}>
+      <ChipRow>
         {STATUSES.map(status => (
           <Chip
             isChecked={view.status.includes(status)}
@@ -71,9 +72,9 @@ export function FilterSheet({ controller }: FilterSheetProps) {
             onPress={() => toggleStatus(status)}
           />
         ))}
-      </View>
+      </ChipRow>
       <SectionLabel label={t('inbox.filter.only')} />
-      <View style={styles.chips}>
+      <ChipRow>
         <Chip
           icon={UserRoundX}
           isChecked={view.unassigned}
@@ -87,7 +88,7 @@ export function FilterSheet({ controller }: FilterSheetProps) {
           label={t('inbox.row.critical')}
           onPress={() => dispatch(changeInboxView({ critical: !view.critical }))}
         />
-      </View>
+      </ChipRow>
       <View style={styles.actions}>
         <Button label={t('inbox.filter.done')} onPress={controller.close} />
         <Button
@@ -134,6 +135,5 @@ export function ActiveFilterBanner({ style }: ActiveFilterBannerProps) {
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   actions: { gap: spacing.sm, marginTop: spacing.md },
 });

@@ -2,12 +2,12 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import UserRound from 'lucide-react-native/icons/user-round';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 
 import { CardListSkeleton } from '../../components/CardListSkeleton';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
+import { OfflineState } from '../../components/OfflineState';
 import { describeErrorCode } from '../../i18n/describeError';
 import { selectInboxView } from '../../preferences/preferencesSlice';
 import { selectIsOffline } from '../../realtime/connectionSlice';
@@ -46,11 +46,9 @@ export function InboxEmptyState() {
   }
   if (!isLoaded && !hasSavedChats) {
     return (
-      <EmptyState
+      <OfflineState
         description={t('inbox.empty.offlineDescription')}
-        icon={WifiOff}
         title={t('inbox.empty.offlineTitle')}
-        tone="warning"
       />
     );
   }

@@ -1,13 +1,13 @@
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
-import { Banner } from '../../components/Banner';
+import { HEADER_BANNER_STYLE } from '../../components/Banner';
 import { CardList } from '../../components/CardList';
+import { ErrorBanner } from '../../components/ErrorBanner';
 import { Spinner } from '../../components/Spinner';
 import { selectInboxView } from '../../preferences/preferencesSlice';
 import { selectIsOffline } from '../../realtime/connectionSlice';
@@ -40,12 +40,10 @@ export function InboxList() {
 
   const hasFailed = Boolean(request?.errorCode) && !isOffline && conversationIds.length > 0;
   const renderFailure = (onRetry: () => void) => (
-    <Banner
-      action={{ label: t('common.retry'), onPress: onRetry }}
-      icon={CircleAlert}
-      style={request?.isNextPage ? styles.footer : styles.header}
+    <ErrorBanner
+      onRetry={onRetry}
+      style={request?.isNextPage ? styles.footer : HEADER_BANNER_STYLE}
       text={t('inbox.loadFailed')}
-      tone="danger"
     />
   );
   const nextPageFooter = request?.errorCode ? (
@@ -81,6 +79,5 @@ function renderRow({ item }: { item: string }) {
 }
 
 const styles = StyleSheet.create({
-  header: { marginBottom: spacing.sm, marginHorizontal: spacing.lg },
   footer: { marginTop: spacing.sm },
 });

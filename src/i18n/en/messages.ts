@@ -74,7 +74,6 @@ export const messages = {
     editing: 'Editing message',
     cancelEdit: 'Cancel editing',
     saveEdit: 'Save edit',
-    counter: '{{length, number}} / {{limit, number}}',
     tooLong: 'Too long: {{length, number}} of {{limit, number}} characters',
   },
 } as const;

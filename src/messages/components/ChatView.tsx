@@ -1,4 +1,3 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Conversation } from '../../api/conversationApi';
 import type { Message } from '../../api/messageApi';
-import { Banner } from '../../components/Banner';
+import { ErrorBanner } from '../../components/ErrorBanner';
 import { useItemSheet } from '../../components/Sheet';
 import { selectOutboxItems, type OutboxItem } from '../../outbox/outboxSlice';
 import { TypingIndicator } from '../../presence/components/TypingIndicator';
@@ -55,12 +54,10 @@ export function ChatView({ conversation, initialSequence, threadRequest }: ChatV
       <PinnedBar conversationId={conversation.id} onSelect={jump.jumpToMessage} />
       <ConnectionBanner style={styles.banner} />
       {hasRows && threadRequest.errorCode && !isOffline && (
-        <Banner
-          action={{ label: t('common.retry'), onPress: threadRequest.retry }}
-          icon={CircleAlert}
+        <ErrorBanner
+          onRetry={threadRequest.retry}
           style={styles.banner}
           text={t('messages.syncFailed')}
-          tone="danger"
         />
       )}
       <KeyboardAvoidingView

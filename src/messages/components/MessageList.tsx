@@ -143,6 +143,7 @@ export function MessageList({
         maintainVisibleContentPosition={POSITION_OPTIONS}
         onContentSizeChange={scroll.handleSizeChange}
         onEndReached={newerPages.loadPage}
+        onLoad={() => scroll.handleLoad(rows.length)}
         onScroll={scroll.handleScroll}
         onStartReached={olderPages.loadPage}
         onStartReachedThreshold={1}

@@ -1,9 +1,8 @@
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
+import { OfflineState } from '../../components/OfflineState';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { describeErrorCode } from '../../i18n/describeError';
 import { selectIsOffline } from '../../realtime/connectionSlice';
@@ -28,11 +27,9 @@ export function ThreadPlaceholder({ request }: ThreadPlaceholderProps) {
   const isOffline = useAppSelector(selectIsOffline);
   if (isOffline) {
     return (
-      <EmptyState
+      <OfflineState
         description={t('conversations.notCached.description')}
-        icon={WifiOff}
         title={t('conversations.notCached.title')}
-        tone="warning"
       />
     );
   }

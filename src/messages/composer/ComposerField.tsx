@@ -48,7 +48,7 @@ export function ComposerField({
           style={styles.counter}
           variant="caption"
         >
-          {t(isTooLong ? 'messages.composer.tooLong' : 'messages.composer.counter', counts)}
+          {t(isTooLong ? 'messages.composer.tooLong' : 'common.lengthCounter', counts)}
         </Text>
       )}
       <View style={[styles.row, !leadingButton && styles.rowWithoutButton]}>

@@ -1,0 +1,1 @@
+export { startReplayServer } from '../dev/replay/replayServer';

@@ -53,7 +53,7 @@ def run_server(
     # Invalid settings fail here, once, instead of in each worker process.
     settings = Settings()
     uvicorn.run(
-        "shopbell.main:create_app",
+        "shopbell.main:create_process_app",
         factory=True,
         host=host,
         port=port,

@@ -12,8 +12,9 @@ from sqlalchemy.orm import DeclarativeBase
 
 from shopbell.config import DatabaseSettings
 
-# JIT compilation takes longer than any of these queries.
-CONNECTION_OPTIONS = "-c timezone=UTC -c jit=off"
+# JIT compilation takes longer than any of these queries. With the default work_mem, the Unread
+# filter's join of a large store spills to disk.
+CONNECTION_OPTIONS = "-c timezone=UTC -c jit=off -c work_mem=32MB"
 NOTIFICATION_CHANNEL = "shopbell_events"
 NOTIFY_STATEMENT = text(
     f"SELECT pg_notify('{NOTIFICATION_CHANNEL}', CAST(payload AS text))"

@@ -1,6 +1,7 @@
 """Builds the ASGI application."""
 
 import asyncio
+import gc
 import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
@@ -19,6 +20,8 @@ from shopbell.middleware.request_log import RequestLogMiddleware
 from shopbell.middleware.transport_security import TransportSecurityMiddleware
 from shopbell.realtime.listener import run_event_listener
 from shopbell.routes import ROUTERS
+
+GC_ALLOCATION_THRESHOLD = 20_000
 
 logger = logging.getLogger(__name__)
 
@@ -50,4 +53,13 @@ def create_app(settings: Settings | None = None, clock: Clock | None = None) -> 
     app.add_middleware(RequestLogMiddleware)
     app.add_middleware(RouteCorsMiddleware, origins=settings.cors_origins)
     app.add_middleware(ProxyHeadersMiddleware, trusted_hosts=settings.trusted_proxies)
+    return app
+
+
+def create_process_app() -> FastAPI:
+    """The factory of `shopbell serve`, whose process runs nothing else."""
+    app = create_app()
+    # By default, each list request triggers several collections, and some scan every module.
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     return app

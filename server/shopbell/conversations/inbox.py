@@ -148,7 +148,7 @@ def serialize_inbox_conversation(
     conversation: Conversation, read_message_count: int
 ) -> InboxConversation:
     return InboxConversation(
-        **dict(ConversationRead.model_validate(conversation)),
+        **vars(ConversationRead.model_validate(conversation)),
         read_message_count=read_message_count,
         unread_count=max(0, conversation.customer_message_count - read_message_count),
     )

@@ -17,7 +17,7 @@ SELECT_MESSAGES = select(Message).where(Message.id.in_(bindparam("ids")))
 
 def serialize_message(message: Message, signer: MediaUrlSigner) -> MessageRead:
     return MessageRead(
-        **dict(MessageFields.model_validate(message)),
+        **vars(MessageFields.model_validate(message)),
         attachments=signer.sign_attachments(message.attachments),
     )
 

@@ -10,7 +10,9 @@ from shopbell.migrate import upgrade_database
 
 def build_database_url(database_name):
     server_url = make_url(os.environ.get("DATABASE_URL") or "postgresql:///shopbell")
-    return server_url.set(database=database_name).render_as_string(hide_password=False)
+    url = server_url.set(database=database_name).render_as_string(hide_password=False)
+    # SQLAlchemy leaves a space in the password unescaped, which libpq rejects.
+    return url.replace(" ", "%20")
 
 
 @contextmanager

@@ -12,8 +12,8 @@ from sqlalchemy.orm import DeclarativeBase
 
 from shopbell.config import DatabaseSettings
 
-# JIT compilation takes longer than any of these queries. With the default work_mem, the Unread
-# filter's join of a large store spills to disk.
+# JIT compilation takes longer than any of these queries. work_mem leaves room for the Unread
+# filter's hash join and for the bitmaps of a search in a large store.
 CONNECTION_OPTIONS = "-c timezone=UTC -c jit=off -c work_mem=32MB"
 NOTIFICATION_CHANNEL = "shopbell_events"
 NOTIFY_STATEMENT = text(

@@ -8,7 +8,7 @@ from shopbell.conversations.schemas import InboxConversation
 from shopbell.database import use_custom_plans
 from shopbell.messages.models import Message
 from shopbell.search.highlight import build_snippet, highlight_text
-from shopbell.search.matching import build_customer_target, build_message_target, find_matching_ids
+from shopbell.search.matching import find_conversation_ids, find_message_ids
 from shopbell.search.schemas import MatchedMessage, SearchResult
 from shopbell.search.text import split_terms
 from shopbell.stores.models import Membership
@@ -21,12 +21,10 @@ async def search_store(
     if not terms:
         return []
     await use_custom_plans(session)
-    conversation_ids = await find_matching_ids(
-        session, target=build_customer_target(membership.store_id), terms=terms
+    conversation_ids = await find_conversation_ids(
+        session, store_id=membership.store_id, terms=terms
     )
-    message_ids = await find_matching_ids(
-        session, target=build_message_target(membership.store_id), terms=terms
-    )
+    message_ids = await find_message_ids(session, store_id=membership.store_id, terms=terms)
     messages = await session.scalars(
         select(Message)
         .where(Message.id.in_(message_ids), ~Message.deleted)

@@ -1,10 +1,9 @@
 from datetime import timedelta
-from uuid import UUID
 
 import pytest
 from sqlalchemy import text
 
-from shopbell.search.matching import build_message_target
+from shopbell.search.matching import MESSAGE_LIMITS
 from tests.support.database import create_temporary_database, dump_tables
 
 
@@ -30,7 +29,7 @@ async def search_snippets(agent, query):
 
 async def append_unrelated_messages(server):
     """Fill the range of recent rows, so that only the trigram index finds older messages."""
-    row_count = build_message_target(UUID(int=0)).recent_row_count
+    row_count = MESSAGE_LIMITS.recent_row_count
     async with server.begin_transaction() as session:
         await session.execute(
             text("""

@@ -16,13 +16,13 @@ def build_database_url(database_name):
 
 
 @contextmanager
-def create_temporary_database(options=""):
+def create_temporary_database(options="", revision="head"):
     """Yield the URL of a migrated database on the server of DATABASE_URL, then drop it."""
     name = f"shopbell_test_{uuid4().hex}"
     with psycopg.connect(build_database_url("postgres"), autocommit=True) as connection:
         connection.execute(f"CREATE DATABASE {name} {options}")
         try:
-            upgrade_database(build_database_url(name))
+            upgrade_database(build_database_url(name), revision)
             yield build_database_url(name)
         finally:
             connection.execute(f"DROP DATABASE {name} WITH (FORCE)")

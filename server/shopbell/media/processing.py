@@ -10,6 +10,7 @@ from shopbell.media.detection import detect_format
 from shopbell.media.formats import FileFormat
 from shopbell.media.images import process_image
 from shopbell.media.models import MediaKind
+from shopbell.media.mp4 import erase_mp4_metadata
 from shopbell.media.pdfs import PdfReader
 from shopbell.media.sizes import get_file_size, validate_file_size
 from shopbell.media.videos import validate_video
@@ -43,6 +44,8 @@ class FileProcessor:
         if file_format == formats.PDF:
             page_count = await self._pdf_reader.count_pages(file)
             return ProcessedFile(file_format, file, page_count=page_count)
+        if file_format in (formats.MP4, formats.MOV):
+            await to_thread.run_sync(erase_mp4_metadata, file, get_file_size(file))
         return ProcessedFile(file_format, file)
 
 

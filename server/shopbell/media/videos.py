@@ -5,10 +5,8 @@ from typing import BinaryIO
 from shopbell.media import formats
 from shopbell.media.errors import FileDamagedError
 from shopbell.media.formats import FileFormat
+from shopbell.media.mp4 import is_mp4_complete
 
-BOX_HEADER_SIZE_BYTES = 8
-MAX_BOX_COUNT = 100_000
-REQUIRED_BOX_TYPES = {b"moov", b"mdat"}
 EBML_ID_SIZE_BYTES = 4
 
 
@@ -16,25 +14,6 @@ def validate_video(file: BinaryIO, file_format: FileFormat, *, size_bytes: int) 
     is_complete = is_webm_complete if file_format == formats.WEBM else is_mp4_complete
     if not is_complete(file, size_bytes):
         raise FileDamagedError(f"the {file_format.mime} data is truncated or corrupt")
-
-
-def is_mp4_complete(file: BinaryIO, size_bytes: int) -> bool:
-    """MP4 and MOV are a sequence of boxes, each starting with its size and its type."""
-    offset = 0
-    box_types: set[bytes] = set()
-    for _ in range(MAX_BOX_COUNT):
-        file.seek(offset)
-        box_size, box_type = int.from_bytes(file.read(4)), file.read(4)
-        if box_size == 1:
-            box_size = int.from_bytes(file.read(8))
-        elif box_size == 0:
-            box_size = size_bytes - offset
-        offset += box_size
-        if box_size < BOX_HEADER_SIZE_BYTES or offset > size_bytes:
-            # Some cameras append data of their own after the last box.
-            return box_type not in REQUIRED_BOX_TYPES and box_types >= REQUIRED_BOX_TYPES
-        box_types.add(box_type)
-    return False
 
 
 def is_webm_complete(file: BinaryIO, size_bytes: int) -> bool:

@@ -60,9 +60,16 @@ def build_pdf(page_colors=("red", "blue")):
     return encode_image(first, "PDF", save_all=True, append_images=others)
 
 
-def build_mp4(brand=b"isom", data_size_bytes=1000):
-    boxes = {b"ftyp": brand + bytes(4) + brand, b"moov": bytes(64), b"mdat": bytes(data_size_bytes)}
-    return b"".join((len(data) + 8).to_bytes(4) + type + data for type, data in boxes.items())
+def build_box(box_type, content):
+    return (len(content) + 8).to_bytes(4) + box_type + content
+
+
+def build_mp4(brand=b"isom", data_size_bytes=1000, movie_content=bytes(64)):
+    return (
+        build_box(b"ftyp", brand + bytes(4) + brand)
+        + build_box(b"moov", movie_content)
+        + build_box(b"mdat", bytes(data_size_bytes))
+    )
 
 
 def build_webm(segment_size_field=b"\x43\xe8"):

@@ -23,6 +23,7 @@ APPLICATION_NAME = "shopbell_listener"
 HEARTBEAT_INTERVAL_SECONDS = 5
 QUERY_TIMEOUT_SECONDS = 10
 RECONNECT_DELAY_SECONDS = 0.5
+NOTIFICATIONS_PER_YIELD = 10
 
 notification_adapter: TypeAdapter[Notification] = TypeAdapter(Notification)
 logger = logging.getLogger(__name__)
@@ -81,6 +82,8 @@ async def deliver_batch(
     frames_by_loader: dict[str, dict[UUID, str]] = {}
 
     async def load_frames(loader_name: str) -> dict[UUID, str]:
+        # The frames that are already queued are written before the query is built.
+        await asyncio.sleep(0)
         entity_ids = {
             item.entity_id
             for item in batch
@@ -95,7 +98,7 @@ async def deliver_batch(
         for subscriber in context.hub.get_subscribers(topic):
             subscriber.queue_frame(frame)
 
-    for notification in batch:
+    for count, notification in enumerate(batch, start=1):
         match notification:
             case FrameNotification(topic=topic, frame=frame):
                 send_frame(topic, frame)
@@ -108,4 +111,5 @@ async def deliver_batch(
                 for subscriber in context.hub.get_subscribers(topic):
                     subscriber.request_close(close_code)
         # Yielding lets the sockets write, so a large batch does not overflow their queues.
-        await asyncio.sleep(0)
+        if count % NOTIFICATIONS_PER_YIELD == 0:
+            await asyncio.sleep(0)

@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type RefObject } from 'react';
+import { useEffect, useMemo, useRef, useState, type RefObject } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 
 import type { TimelineRow } from './timelineRows';
@@ -10,6 +10,7 @@ interface TimelineScroll {
   listRef: RefObject<FlashListRef<TimelineRow> | null>;
   /** Whether the newest message is in view, and the list follows new ones. */
   isAtEnd: boolean;
+  positionOptions: { startRenderingFromBottom: boolean };
   followEnd: () => void;
   handleScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
   handleSizeChange: () => void;
@@ -31,6 +32,12 @@ export function useTimelineScroll({
   const [isFollowing, setIsFollowing] = useState(startsAtEnd);
   const previousScroll = useRef({ offset: 0, contentHeight: 0 });
   const isAtEnd = isFollowing && !isDetached;
+  // For 100 ms after its first layout, FlashList scrolls to its initial position on every render.
+  // That would undo an immediate scroll by the agent, so the option is off once they leave the end.
+  const positionOptions = useMemo(
+    () => ({ startRenderingFromBottom: isFollowing || !startsAtEnd }),
+    [isFollowing, startsAtEnd]
+  );
 
   function scrollToEnd(): void {
     listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
@@ -45,6 +52,7 @@ export function useTimelineScroll({
   return {
     listRef,
     isAtEnd,
+    positionOptions,
     followEnd: () => setIsFollowing(true),
     handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
       const previous = previousScroll.current;

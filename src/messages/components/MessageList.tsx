@@ -140,7 +140,7 @@ export function MessageList({
         keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'none'}
         keyboardShouldPersistTaps="handled"
         keyExtractor={getRowKey}
-        maintainVisibleContentPosition={POSITION_OPTIONS}
+        maintainVisibleContentPosition={scroll.positionOptions}
         onContentSizeChange={scroll.handleSizeChange}
         onEndReached={newerPages.loadPage}
         onLoad={() => scroll.handleLoad(rows.length)}
@@ -171,7 +171,6 @@ function useNewMessageAnnouncement(conversation: Conversation, messages: Message
   );
 }
 
-const POSITION_OPTIONS = { startRenderingFromBottom: true };
 const getRowKey = (row: TimelineRow) => row.key;
 const getRowType = (row: TimelineRow) => row.type;
 

@@ -5,10 +5,10 @@ term takes a trigram index, whose matches have no order and must all be read to 
 """
 
 from dataclasses import dataclass
-from datetime import datetime, timedelta
+from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, func, select, true
+from sqlalchemy import ColumnElement, Interval, Select, func, literal_column, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -18,8 +18,11 @@ from shopbell.messages.models import Message
 from shopbell.search.text import build_search_key
 
 TRIGRAM_LENGTH = 3
-PERIOD_LENGTH = timedelta(hours=720)
-"""Equals the length in the SQL function `get_search_period`."""
+PERIOD_STEP = literal_column("interval '-720 hours'", Interval)
+"""Steps back by one period of the SQL function `get_search_period`.
+
+A timedelta would be sent as 30 days, whose length depends on the session's time zone.
+"""
 
 Rows = Select[UUID, datetime, str]
 """Selects the `id`, the `time` and the `search_text` of one store's rows."""
@@ -73,7 +76,7 @@ async def find_message_ids(
         func.generate_series(
             select_period(func.max(Message.created_at), store_id),
             select_period(func.min(Message.created_at), store_id),
-            -PERIOD_LENGTH,
+            PERIOD_STEP,
         )
         .table_valued("start", with_ordinality="ordinality")
         .render_derived()

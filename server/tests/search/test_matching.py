@@ -6,6 +6,7 @@ from uuid import UUID, uuid4
 
 import psycopg
 import pytest
+from sqlalchemy import func, select
 
 from shopbell.search.matching import (
     CUSTOMER_LIMITS,
@@ -54,7 +55,8 @@ def insert_rows(database_url, rows, statement):
 
 
 @pytest.mark.usefixtures("conversation_id")
-async def test_messages_are_the_newest_matches(server, database_url, store_id):
+@pytest.mark.parametrize("time_zone", ["UTC", "Europe/Berlin"])
+async def test_messages_are_the_newest_matches(server, database_url, store_id, time_zone):
     rows = generate_rows(recent_row_count=MESSAGE_LIMITS.recent_row_count)
     insert_rows(
         database_url,
@@ -70,6 +72,7 @@ async def test_messages_are_the_newest_matches(server, database_url, store_id):
     )
 
     async with server.begin_transaction() as session:
+        await session.execute(select(func.set_config("timezone", time_zone, True)))
         for terms in map(split_terms, QUERIES):
             ids = await find_message_ids(session, store_id=UUID(store_id), terms=terms)
             assert ids == find_expected_ids(rows, terms, result_count=30), terms
